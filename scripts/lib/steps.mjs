@@ -1,0 +1,101 @@
+import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { expoEnv, root, run, runNode, say, toolPath } from './run.mjs';
+
+const at = (...parts) => path.join(root, ...parts);
+const readJson = (file) => JSON.parse(fs.readFileSync(at(file), 'utf8'));
+
+function filesIn(entry) {
+  if (!fs.existsSync(at(entry))) return [];
+  if (!fs.statSync(at(entry)).isDirectory()) return [entry];
+  return fs
+    .readdirSync(at(entry))
+    .sort()
+    .flatMap((name) => filesIn(`${entry}/${name}`));
+}
+
+/** Runs `make` unless `output` was made from exactly these inputs and settings. */
+async function whenStale({ name, inputs, settings = [], output }, make) {
+  const hash = createHash('sha256').update(JSON.stringify(settings));
+  for (const file of [...inputs, 'package-lock.json', 'scripts/lib/steps.mjs'].flatMap(filesIn)) {
+    hash.update(`\0${file}\0`).update(fs.readFileSync(at(file)));
+  }
+  const digest = hash.digest('hex');
+  const stamp = at('node_modules/.cache/field-survey', name);
+  if (fs.existsSync(at(output)) && fs.existsSync(stamp) && fs.readFileSync(stamp, 'utf8') === digest) return;
+
+  fs.rmSync(stamp, { force: true });
+  await make();
+  fs.mkdirSync(path.dirname(stamp), { recursive: true });
+  fs.writeFileSync(stamp, digest);
+}
+
+// npm writes node_modules/.package-lock.json last, so it also tells a finished install from a broken-off one.
+function isInstalled() {
+  if (!fs.existsSync(at('node_modules/.package-lock.json'))) return false;
+  const installed = readJson('node_modules/.package-lock.json').packages;
+  return Object.entries(readJson('package-lock.json').packages).every(
+    ([name, wanted]) => !name || wanted.optional || installed[name]?.version === wanted.version,
+  );
+}
+
+export async function install() {
+  if (isInstalled()) return;
+  say('Installing packages. The first time takes a few minutes.');
+  await run(
+    'npm',
+    ['ci', '--include=dev', '--no-audit', '--no-fund', '--foreground-scripts', '--loglevel=warn'],
+    {
+      chatter: true,
+      shell: process.platform === 'win32',
+    },
+  );
+}
+
+export function buildServer() {
+  const inputs = ['backend/src', 'domain', 'package.json'];
+  return whenStale({ name: 'server', inputs, output: 'dist/cli.js' }, async () => {
+    say('Building the server');
+    const { build } = await import('esbuild');
+    await build({
+      absWorkingDir: root,
+      entryPoints: ['backend/src/cli/main.ts'],
+      outfile: 'dist/cli.js',
+      bundle: true,
+      platform: 'node',
+      target: 'node20',
+      format: 'cjs',
+      packages: 'external',
+      banner: { js: '#!/usr/bin/env node' },
+    }).catch(() => process.exit(1)); // esbuild has printed the errors.
+    fs.chmodSync(at('dist/cli.js'), 0o755);
+  });
+}
+
+export function buildWeb() {
+  const inputs = [
+    'App.tsx',
+    'index.ts',
+    'app.config.ts',
+    'babel.config.js',
+    'assets',
+    'domain',
+    'public',
+    'src',
+  ];
+  const settings = [process.env.FIELD_SURVEY_API_URL];
+  return whenStale({ name: 'web', inputs, settings, output: 'dist/web/index.html' }, async () => {
+    say('Building the web app. This takes about a minute.');
+    await runNode([toolPath('expo'), 'export', '-p', 'web', '--output-dir', 'dist/web'], {
+      env: expoEnv,
+      chatter: true,
+    });
+  });
+}
+
+export async function buildAll() {
+  await install();
+  await buildServer();
+  await buildWeb();
+}

@@ -1,0 +1,5 @@
+import { runNode } from './lib/run.mjs';
+import { buildAll } from './lib/steps.mjs';
+
+await buildAll();
+await runNode(['dist/cli.js', 'demo', ...process.argv.slice(2)]);
