@@ -1,0 +1,31 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { colors, typography } from '../../theme';
+
+const TONES = {
+  default: colors.text,
+  muted: colors.textMuted,
+  inverse: colors.textInverse,
+  primary: colors.primary,
+  success: colors.success,
+  warning: colors.warning,
+  error: colors.error,
+  info: colors.info,
+};
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  tone?: keyof typeof TONES;
+  /** Overrides the tone, for a status or role colour. */
+  color?: string;
+  center?: boolean;
+}
+
+export function Text({ variant = 'body', tone = 'default', color, center, style, ...rest }: TextProps) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[typography[variant], { color: color ?? TONES[tone] }, center && { textAlign: 'center' }, style]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export * from './palette';
+export * from './scale';
+export * from './useAppFonts';

@@ -1,0 +1,90 @@
+import { getCalendars } from 'expo-localization';
+import { deviceLocale, firstWeekday } from './locale';
+
+/** A Date, epoch milliseconds, an ISO instant, or a local day as `YYYY-MM-DD`. */
+export type Moment = Date | number | string;
+
+/** Local days as `YYYY-MM-DD`, both included. */
+export interface DayRange {
+  from: string;
+  to: string;
+}
+
+const MINUTE = 60_000;
+const DAY_STRING = /^\d{4}-\d{2}-\d{2}$/;
+
+// A bare day parses as UTC midnight, which is the day before in the Americas; with a time it parses as local.
+export const startOfDay = (day: string): Date => new Date(`${day}T00:00:00.000`);
+export const endOfDay = (day: string): Date => new Date(`${day}T23:59:59.999`);
+
+const toDate = (moment: Moment): Date =>
+  typeof moment === 'string' && DAY_STRING.test(moment) ? startOfDay(moment) : new Date(moment);
+
+export function toDayString(moment: Moment = Date.now()): string {
+  const date = toDate(moment);
+  const pad = (value: number, length = 2) => String(value).padStart(length, '0');
+  return `${pad(date.getFullYear(), 4)}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
+}
+
+export function shiftDay(day: string, days: number): string {
+  const date = startOfDay(day);
+  date.setDate(date.getDate() + days);
+  return toDayString(date);
+}
+
+export function thisWeek(now: Moment = Date.now()): DayRange {
+  const from = shiftDay(toDayString(now), -((toDate(now).getDay() - firstWeekday() + 7) % 7));
+  return { from, to: shiftDay(from, 6) };
+}
+
+function formatter(options: Intl.DateTimeFormatOptions): (moment: Moment) => string {
+  let cached: { offset: number; format: Intl.DateTimeFormat } | undefined;
+  return (moment) => {
+    const date = toDate(moment);
+    if (Number.isNaN(date.getTime())) return String(moment);
+    // A formatter keeps the time zone that it was made in, and phones travel.
+    const offset = new Date().getTimezoneOffset();
+    if (cached?.offset !== offset) {
+      const uses24Hours = getCalendars()[0].uses24hourClock;
+      const clock =
+        options.hour && uses24Hours !== null ? ({ hourCycle: uses24Hours ? 'h23' : 'h12' } as const) : {};
+      cached = { offset, format: new Intl.DateTimeFormat(deviceLocale(), { ...options, ...clock }) };
+    }
+    return cached.format.format(date);
+  };
+}
+
+const DAY = { year: 'numeric', month: 'short', day: 'numeric' } as const;
+const TIME = { hour: 'numeric', minute: '2-digit' } as const;
+
+export const formatDay = formatter(DAY);
+export const formatShortDay = formatter({ month: 'short', day: 'numeric' });
+export const formatLongDay = formatter({ ...DAY, month: 'long' });
+export const formatMonth = formatter({ year: 'numeric', month: 'long' });
+export const formatWeekday = formatter({ weekday: 'short' });
+export const formatTime = formatter(TIME);
+export const formatDateTime = formatter({ ...DAY, ...TIME });
+
+export const formatDayRange = ({ from, to }: DayRange): string =>
+  from === to ? formatDay(from) : `${formatDay(from)} – ${formatDay(to)}`;
+
+/** "45 s", "12 min", "2 h 5 min", "3 d 4 h". */
+export function formatDuration(milliseconds: number): string {
+  const seconds = Math.round(milliseconds / 1000);
+  if (seconds < 60) return `${seconds} s`;
+  const minutes = Math.round(milliseconds / MINUTE);
+  if (minutes < 60) return `${minutes} min`;
+  const pair = (large: string, small: number, unit: string) => (small ? `${large} ${small} ${unit}` : large);
+  if (minutes < 24 * 60) return pair(`${Math.floor(minutes / 60)} h`, minutes % 60, 'min');
+  const hours = Math.round(minutes / 60);
+  return pair(`${Math.floor(hours / 24)} d`, hours % 24, 'h');
+}
+
+/** "just now", "5 min ago", "3 h ago", "2 d ago". */
+export function formatAge(moment: Moment, now: Moment = Date.now()): string {
+  const minutes = Math.floor((toDate(now).getTime() - toDate(moment).getTime()) / MINUTE);
+  if (minutes < 1) return 'just now';
+  if (minutes < 60) return `${minutes} min ago`;
+  if (minutes < 24 * 60) return `${Math.floor(minutes / 60)} h ago`;
+  return `${Math.floor(minutes / (24 * 60))} d ago`;
+}
