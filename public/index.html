@@ -19,7 +19,12 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      /* Text fields show their focus with a green border. */
+      input,
+      textarea {
+        outline: none;
+      }
+      :focus-visible:not(input, textarea) {
         outline: 2px solid #1565c0;
         outline-offset: 1px;
       }

@@ -53,8 +53,10 @@ export const landscapeColors = {
 
 /** 12% of a `#RRGGBB` colour on white. Opaque, so that its contrast holds on any ground. */
 export function tint(color: string): string {
+  // The dark orange of warning text would fade to beige.
+  const base = color === colors.warning ? colors.warningFill : color;
   const channels = [1, 3, 5].map((at) =>
-    Math.round(255 - 0.12 * (255 - parseInt(color.slice(at, at + 2), 16))),
+    Math.round(255 - 0.12 * (255 - parseInt(base.slice(at, at + 2), 16))),
   );
   return `#${channels.map((value) => value.toString(16)).join('')}`;
 }

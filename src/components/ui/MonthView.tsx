@@ -53,7 +53,6 @@ export function MonthView({ from, to, onPick }: Props) {
         key={month}
         initialDate={month}
         firstDay={firstWeekday()}
-        showSixWeeks
         customHeader={Weekdays}
         dayComponent={Day}
         theme={{ weekVerticalMargin: 0 }}
@@ -130,7 +129,8 @@ function Day({ date, state, marking, onPress }: DayProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: { marginHorizontal: -space.sm },
+  // Room for six weeks, so that the arrows stay under the thumb from month to month.
+  frame: { minHeight: sizes.touch * 7 + space.xl, marginHorizontal: -space.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
   weekdays: { paddingVertical: space.sm },
   share: { flex: 1 },

@@ -15,7 +15,6 @@ export const inputStyles = StyleSheet.create({
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
   disabled: { borderColor: colors.border, backgroundColor: colors.page },
-  // The box shows the focus, so the browser's own ring is left out.
   text: {
     ...typography.input,
     flex: 1,
@@ -24,6 +23,5 @@ export const inputStyles = StyleSheet.create({
     color: colors.text,
     paddingHorizontal: space.sm + space.xs,
     paddingVertical: space.sm + space.xs,
-    outlineWidth: 0,
   },
 });
