@@ -1,0 +1,39 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import { Refusal } from '../../domain';
+import { answerErrors } from './middleware/errors';
+import { protect } from './middleware/protect';
+import { authRoutes } from './routes/auth';
+import { healthRoutes } from './routes/health';
+import { layerRoutes } from './routes/layers';
+import { mapRoutes } from './routes/map';
+import { mediaRoutes } from './routes/media';
+import { syncRoutes } from './routes/sync';
+import { userRoutes } from './routes/users';
+import { webRoutes } from './routes/web';
+import type { Backend } from './services/backend';
+
+const ROUTES = [
+  syncRoutes,
+  healthRoutes,
+  authRoutes,
+  userRoutes,
+  mediaRoutes,
+  mapRoutes,
+  layerRoutes,
+  webRoutes,
+];
+
+export function createApp(backend: Backend): Express {
+  return express()
+    .disable('x-powered-by')
+    .disable('etag')
+    .set('trust proxy', backend.settings.trustProxy ?? false)
+    .use(protect(backend))
+    .use(compression())
+    .use(ROUTES.map((routes) => routes(backend)))
+    .use(() => {
+      throw new Refusal('not_found', 'There is no such route.');
+    })
+    .use(answerErrors(backend.log));
+}

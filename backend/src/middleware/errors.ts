@@ -1,0 +1,29 @@
+import type { ErrorRequestHandler } from 'express';
+import type { Logger } from 'pino';
+import { ERROR_STATUS, Refusal } from '../../../domain';
+
+/** Express and its body parser mark the faults of a request with an HTTP status. */
+function requestFault(error: unknown): Refusal | undefined {
+  const { status, type } = error as { status?: number; type?: string };
+  // A body that was cut off says nothing about the item, so it must not get a final answer.
+  if (type === 'request.aborted' || type === 'request.size.invalid') {
+    return new Refusal('unavailable', 'The request was cut off.');
+  }
+  if (status === 413) return new Refusal('too_large', 'The request is too large.');
+  if (status === 415) return new Refusal('unsupported_media', 'The request must be UTF-8 JSON.');
+  if (status === 400)
+    return new Refusal('invalid', 'The request is not valid JSON, or its address is malformed.');
+  return undefined;
+}
+
+export const answerErrors =
+  (log: Logger): ErrorRequestHandler =>
+  (error: unknown, request, response, _next) => {
+    let refusal = error instanceof Refusal ? error : requestFault(error);
+    if (!refusal) {
+      log.error({ err: error, method: request.method, path: request.path }, 'request failed');
+      refusal = new Refusal('unavailable', 'The server cannot do that right now. Try again shortly.');
+    }
+    if (response.headersSent) response.destroy();
+    else response.status(ERROR_STATUS[refusal.code]).json(refusal.body);
+  };

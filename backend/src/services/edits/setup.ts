@@ -1,0 +1,85 @@
+import {
+  canAdminister,
+  type ChangesOf,
+  type Directory,
+  type EntityOf,
+  type Layer,
+  type Operation,
+} from '../../../../domain';
+import { listRecords, scanRecords, type Meta, type Stored } from '../../db/records';
+import { allow, asDeleted, findLive, newRecord, nextVersion, type Edit } from './context';
+import { checkSetup, type SetupEntity } from './setupRules';
+import { checkUnneeded, isItemInUse } from './usage';
+
+type SetupRecord = EntityOf[SetupEntity];
+
+/** A removed directory item that is in use goes inactive instead. */
+async function keepUsedItems(edit: Edit, directory: Directory, changes: ChangesOf['directory']) {
+  const items: NonNullable<typeof changes.items> = [];
+  for (const item of changes.items ?? []) {
+    const held = item.removed && directory.items.some(({ id }) => id === item.id);
+    items.push(held && (await isItemInUse(edit, directory, item.id)) ? { id: item.id, active: false } : item);
+  }
+  return { ...changes, items };
+}
+
+function entriesOf(record: SetupRecord): [string, string][] {
+  if ('items' in record) return record.items.map(({ id, label }) => [id, label]);
+  return 'schema' in record ? record.schema.map(({ key, label }) => [key, label]) : [];
+}
+
+function withRetired({ record, meta }: Stored<SetupEntity>, next: SetupRecord): Meta {
+  const retired = new Map([...(meta.retired ?? []), ...entriesOf(record)]);
+  for (const [key] of entriesOf(next)) retired.delete(key);
+  return { retired: [...retired] };
+}
+
+/** Tables are only views of a layer, and its objects must read "Object deleted" in finished tasks. */
+async function deleteContents({ writer, now }: Edit, { id, orgId }: Layer): Promise<void> {
+  const tables = await listRecords(writer.db, 'dataTable', { orgId, mentioning: id });
+  const own = tables.filter(({ layerId }) => layerId === id);
+  await writer.putAll(
+    'dataTable',
+    own.map((table) => ({ record: asDeleted(table), orgId })),
+  );
+  for await (const batch of scanRecords(writer.db, 'object', { parentId: id })) {
+    await writer.putAll(
+      'object',
+      batch.map(({ record }) => ({ record: { ...asDeleted(record), updatedAt: now }, orgId })),
+    );
+  }
+}
+
+/** Layers, data tables, directories and task fields. */
+export async function editSetup(edit: Edit, operation: Operation<SetupEntity>): Promise<SetupRecord> {
+  const { entity } = operation;
+  const allowAdmins = () => allow(canAdminister(edit.user), 'Only administrators can change that.');
+  const save = async (record: SetupRecord, meta?: Meta) => {
+    await edit.writer.put(entity, record, { orgId: record.orgId, meta });
+    return record;
+  };
+
+  if (operation.action === 'create') {
+    allowAdmins();
+    const record = await newRecord(edit, entity, operation.payload);
+    await checkSetup(edit, entity, record);
+    return save(record);
+  }
+
+  const stored = await findLive(edit, entity, operation.payload.id);
+  const before = stored.record;
+  allowAdmins();
+  if (operation.action === 'delete') {
+    await checkUnneeded(edit, entity, before);
+    if (entity === 'layer') await deleteContents(edit, before as Layer);
+    return save(asDeleted(before), stored.meta);
+  }
+
+  const changes =
+    operation.entity === 'directory'
+      ? await keepUsedItems(edit, before as Directory, operation.payload.changes)
+      : operation.payload.changes;
+  const next = nextVersion(entity, before, changes);
+  await checkSetup(edit, entity, next, before);
+  return save(next, withRetired(stored, next));
+}
