@@ -1,0 +1,1 @@
+export async function wipeMapData(): Promise<void> {}

@@ -1,0 +1,125 @@
+import {
+  LIMITS,
+  audienceOf,
+  emptyReplySchema,
+  sameValue,
+  syncEnvelopeSchema,
+  type SyncPage,
+  type Task,
+} from '../../../domain';
+import { Unreachable, messageOf } from '../api';
+import type { Context } from './context';
+import { Signal, coalesced } from './flow';
+import type { Journal } from './journal';
+
+const PAGE_TIMEOUT_MS = 60_000;
+
+/** Brings the cache up to date, page by page. */
+export class Puller {
+  /** Tasks that have just been given to this user. */
+  readonly assigned = new Signal<Task[]>();
+  /** The server answers again after it could not be reached. */
+  readonly reconnected = new Signal();
+  /** False in a tab that leaves storing the cache to another. */
+  storesCache = true;
+  private wasUnreachable = false;
+  private readonly undelivered = new Set<string>();
+
+  constructor(
+    private readonly context: Context,
+    private readonly journal: Journal,
+    private readonly cacheLoaded: () => Promise<void>,
+  ) {
+    const { cache, status } = context;
+    cache.changed.listen(({ kind, ids }) => {
+      for (const id of kind === 'task' ? ids : []) {
+        const task = cache.get('task', id);
+        if (task && !task.deliveredAt && audienceOf(task) === status().user.id) this.undelivered.add(id);
+        else this.undelivered.delete(id);
+      }
+    });
+  }
+
+  /** Resolves with whether the pull reached the end. */
+  readonly run = coalesced(async (): Promise<boolean> => {
+    const { report, stopped } = this.context;
+    await this.cacheLoaded();
+    report({ pulling: true });
+    try {
+      while (!stopped() && (await this.pullPage()));
+      await this.journal.prune();
+      report({ pulling: false, pullProblem: null });
+      return true;
+    } catch (error) {
+      this.wasUnreachable = error instanceof Unreachable;
+      report({ pulling: false, pullProblem: messageOf(error), offline: this.wasUnreachable });
+      return false;
+    }
+  });
+
+  /** Returns whether there is more. */
+  private async pullPage(): Promise<boolean> {
+    const { api, cache, outbox, overlay, clock, report } = this.context;
+    // Whatever was answered before this request is in the cache once the pull ends.
+    const settled = outbox.answeredUpTo();
+    const request = { url: `/sync?since=${encodeURIComponent(cache.mark.cursor)}`, timeout: PAGE_TIMEOUT_MS };
+    const page = (await api.call(syncEnvelopeSchema, request)) as SyncPage;
+    if (this.wasUnreachable) this.reconnected.emit();
+    this.wasUnreachable = false;
+
+    if (page.epoch !== cache.mark.epoch || page.reset) {
+      await this.journal.audit();
+      if (cache.ahead) {
+        // The cursor cannot vouch for those records, and a restore may have undone them.
+        cache.distrust();
+        return true;
+      }
+    }
+    const fresh = this.newlyAssigned(page);
+    cache.apply(page, { settled: Math.max(settled, cache.mark.settled), syncedAt: clock.now() });
+    overlay.settle();
+    // The same object while nothing changed, so that a quiet poll redraws no screen.
+    const { user } = this.context.status();
+    report({
+      user: sameValue(user, page.user) ? user : page.user,
+      syncedAt: cache.mark.syncedAt,
+      offline: false,
+    });
+    if (fresh.length > 0) this.assigned.emit(fresh);
+    await this.store();
+    return page.more;
+  }
+
+  private newlyAssigned({ tasks = [], user, reset }: SyncPage): Task[] {
+    const { cache, overlay } = this.context;
+    if (reset || cache.mark.syncedAt === null) return [];
+    return tasks.filter(
+      (task) =>
+        task.status === 'new' &&
+        task.assigneeId === user.id &&
+        overlay.records.get('task', task.id)?.assigneeId !== user.id,
+    );
+  }
+
+  private async store(): Promise<void> {
+    if (!this.storesCache) return;
+    const { cache, report, status } = this.context;
+    const storageFull = await cache.flush().then(
+      () => false,
+      () => true,
+    );
+    if (storageFull !== status().storageFull) report({ storageFull });
+    if (!storageFull && this.undelivered.size > 0) await this.confirmDeliveries();
+  }
+
+  private async confirmDeliveries(): Promise<void> {
+    const { api, cache } = this.context;
+    const ids = [...this.undelivered].slice(0, LIMITS.idsPerRequest);
+    const tasks = ids.map((id) => ({ id, version: cache.get('task', id)!.version }));
+    await api.call(emptyReplySchema, { method: 'POST', url: '/tasks/delivered', data: { tasks } }).then(
+      () => ids.forEach((id) => this.undelivered.delete(id)),
+      // They stay undelivered, so the next pull says it again.
+      () => undefined,
+    );
+  }
+}
