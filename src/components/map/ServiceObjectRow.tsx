@@ -1,0 +1,3 @@
+export function ServiceObjectRow(_props: { objectId: string; last?: boolean }) {
+  return null;
+}

@@ -1,0 +1,98 @@
+import { DefaultTheme, NavigationContainer, type LinkingOptions, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { SyncBanner } from '../components/sync/SyncBanner';
+import { useBackgroundTracking } from '../hooks/useBackgroundTracking';
+import { useCaptureRecovery } from '../hooks/useCaptureRecovery';
+import { useTaskNotices } from '../hooks/useTaskNotices';
+import { useMe } from '../hooks/workspace';
+import { colors, fonts } from '../theme';
+import { HomeTabs } from './HomeTabs';
+import type { RootParams, StackParams } from './params';
+import type { RouteDef } from './routeDef';
+import { accessRoutes } from './routes/access';
+import { adminRoutes } from './routes/admin';
+import { mapRoutes } from './routes/map';
+import { mediaRoutes } from './routes/media';
+import { taskRoutes } from './routes/tasks';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+const ROUTES = Object.entries({
+  ...taskRoutes,
+  ...mediaRoutes,
+  ...mapRoutes,
+  ...adminRoutes,
+  ...accessRoutes,
+}) as [keyof StackParams, RouteDef][];
+
+const face = (fontFamily: string) => ({ fontFamily, fontWeight: 'normal' as const });
+const theme: Theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.primary,
+    background: colors.page,
+    card: colors.surface,
+    text: colors.text,
+    border: colors.border,
+  },
+  fonts: {
+    regular: face(fonts.regular),
+    medium: face(fonts.semibold),
+    bold: face(fonts.semibold),
+    heavy: face(fonts.bold),
+  },
+};
+
+function linkingFor(routes: typeof ROUTES): LinkingOptions<RootParams> {
+  const Home = { screens: { Tasks: '', Map: 'map', Reports: 'reports', Settings: 'settings' } };
+  const screens = { Home, ...Object.fromEntries(routes.map(([name, { path }]) => [name, path])) };
+  // On a phone the only links are personal links, which the session handles.
+  return { enabled: Platform.OS === 'web', prefixes: [], config: { initialRouteName: 'Home', screens } };
+}
+
+const withBanner = ({ children }: { children: ReactElement }) => (
+  <View style={styles.fill}>
+    <SyncBanner />
+    {children}
+  </View>
+);
+
+/** What runs for as long as someone is signed in. Apart, so that its updates redraw nothing else. */
+function Background() {
+  useTaskNotices();
+  useCaptureRecovery();
+  useBackgroundTracking();
+  return null;
+}
+
+export function SignedIn() {
+  const me = useMe();
+  const routes = useMemo(() => ROUTES.filter(([, { allowed }]) => allowed?.(me) ?? true), [me]);
+  const linking = useMemo(() => linkingFor(routes), [routes]);
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · Field Survey` }}
+    >
+      <Background />
+      <Stack.Navigator screenOptions={{ headerShadowVisible: false, headerBackButtonDisplayMode: 'minimal' }}>
+        <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
+        {routes.map(([name, { component, title }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ title }}
+            layout={withBanner}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,5 @@
+import type { RouteDefs } from '../routeDef';
+
+export type AdminParams = Record<never, never>;
+
+export const adminRoutes: RouteDefs<AdminParams> = {};

@@ -1,0 +1,3 @@
+export function TaskEditor() {
+  return null;
+}

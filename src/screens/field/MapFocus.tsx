@@ -1,0 +1,3 @@
+export function MapFocus() {
+  return null;
+}

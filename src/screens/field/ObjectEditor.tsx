@@ -1,0 +1,3 @@
+export function ObjectEditor() {
+  return null;
+}
