@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, space } from '../../theme';
+import { matcherFor, searchKey } from '../../utils/text';
 import type { Option } from './ChoiceChips';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
@@ -30,23 +31,17 @@ export function PickerSheet<T extends string>(props: Props<T>) {
   );
 }
 
-const fold = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
 function OptionList<T extends string>({ options, value, onChange, onClose, emptyHint }: Props<T>) {
   const [query, setQuery] = useState('');
-  const typed = fold(useDeferredValue(query)).trim();
+  const typed = searchKey(useDeferredValue(query)).trim();
   const searching = typed !== '';
   const index = useMemo(
-    () => (searching ? options.map(({ label, detail = '' }) => fold(`${label} ${detail}`)) : null),
+    () => (searching ? options.map(({ label, detail = '' }) => searchKey(`${label} ${detail}`)) : null),
     [options, searching],
   );
   const matches = useMemo(() => {
-    const words = typed.split(/\s+/);
-    return index ? options.filter((_, at) => words.every((word) => index[at]?.includes(word))) : options;
+    const holdsWords = matcherFor(typed);
+    return index ? options.filter((_, at) => holdsWords(index[at]!)) : options;
   }, [options, index, typed]);
 
   if (options.length === 0)

@@ -1,6 +1,5 @@
 import { MapFocus } from '../../screens/field/MapFocus';
 import { ObjectEditor } from '../../screens/field/ObjectEditor';
-import { OfflineAreas } from '../../screens/field/OfflineAreas';
 import type { RouteDefs } from '../routeDef';
 
 export type MapParams = {
@@ -8,11 +7,9 @@ export type MapParams = {
   MapFocus: { taskId?: string; objectId?: string; mediaId?: string };
   /** An object to edit, or the point layer to add one to. */
   ObjectEditor: { objectId?: string; layerId?: string };
-  OfflineAreas: undefined;
 };
 
 export const mapRoutes: RouteDefs<MapParams> = {
   MapFocus: { component: MapFocus, title: 'Map', path: 'on-map' },
   ObjectEditor: { component: ObjectEditor, title: 'Object', path: 'object/:objectId?' },
-  OfflineAreas: { component: OfflineAreas, title: 'Offline areas', path: 'settings/offline-areas' },
 };

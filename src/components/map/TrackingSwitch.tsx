@@ -1,3 +1,0 @@
-export function TrackingSwitch() {
-  return null;
-}
