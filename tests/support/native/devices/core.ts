@@ -18,4 +18,7 @@ jest.mock('expo-network', () => {
   };
 });
 
-jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { scheme: 'fieldsurvey', extra: {} } } }));
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  default: { expoConfig: { scheme: 'fieldsurvey', extra: {} } },
+}));
