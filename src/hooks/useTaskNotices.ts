@@ -1,1 +1,46 @@
-export function useTaskNotices(): void {}
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { toast } from '../components/ui';
+import { localNotifier } from '../services/notifier';
+import { isNotice, targetOf, type Entry } from '../services/sync';
+import { formatCount } from '../utils/format';
+import { useEngine } from './workspace';
+
+function wordsFor(entry: Entry) {
+  if (entry.state !== 'overridden')
+    return { kind: 'error', title: `Not sent: ${entry.subject}`, detail: entry.problem } as const;
+  return {
+    kind: 'warning',
+    title: targetOf(entry).kind === 'task' ? 'Task changed by dispatcher' : 'Object changed by someone else',
+    detail: `${entry.subject}. Tap to see what you entered.`,
+  } as const;
+}
+
+/** Raises a notice for a new task, and for work that the server overrode or refused. */
+export function useTaskNotices(): void {
+  const engine = useEngine();
+  const navigation = useNavigation();
+
+  useEffect(
+    () =>
+      localNotifier(engine).onTaskAssigned((tasks) => {
+        const only = tasks.length === 1 ? tasks[0] : undefined;
+        toast({
+          title: only ? `New task: ${only.title}` : formatCount(tasks.length, 'new task'),
+          onPress: () =>
+            only
+              ? navigation.navigate('TaskDetail', { taskId: only.id })
+              : navigation.navigate('Home', { screen: 'Tasks' }),
+        });
+      }),
+    [engine, navigation],
+  );
+
+  useEffect(
+    () =>
+      engine.answered.listen((entry) => {
+        if (isNotice(entry)) toast({ ...wordsFor(entry), onPress: () => navigation.navigate('Uploads') });
+      }),
+    [engine, navigation],
+  );
+}

@@ -1,3 +1,61 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EntryCard } from '../../components/sync/EntryCard';
+import { SyncCard } from '../../components/sync/SyncCard';
+import { EmptyState, Page, Text } from '../../components/ui';
+import { useSyncStatus } from '../../hooks/workspace';
+import { isNotice, isWaiting, type Entry } from '../../services/sync';
+import { space } from '../../theme';
+
+const under = (heading: string, entries: Entry[]) => (entries.length > 0 ? [heading, ...entries] : []);
+
+/** What waits to be sent, and what did not go through as it was made. */
 export function Uploads() {
-  return null;
+  const entries = useSyncStatus((status) => status.entries);
+  const items = useMemo(
+    () => [
+      ...under('To review', entries.filter(isNotice)),
+      ...under('Saved on this device, sent in this order', entries.filter(isWaiting)),
+    ],
+    [entries],
+  );
+  return (
+    <Page scroll={false}>
+      <FlashList
+        data={items}
+        keyExtractor={(item) => (typeof item === 'string' ? item : item.key)}
+        getItemType={(item) => typeof item}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <View style={styles.summary}>
+            <SyncCard />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="tray"
+            title="Nothing is waiting."
+            hint="Work that you save without a signal waits here until it is sent."
+          />
+        }
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <Text role="heading" aria-level={2} variant="overline" tone="primary" style={styles.heading}>
+              {item}
+            </Text>
+          ) : (
+            <EntryCard entry={item} />
+          )
+        }
+      />
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: space.lg },
+  summary: { padding: space.md },
+  heading: { paddingHorizontal: space.md, paddingVertical: space.sm },
+});

@@ -1,0 +1,97 @@
+import { StyleSheet, View } from 'react-native';
+import { useEngine, useSyncStatus } from '../../hooks/workspace';
+import { messageOf } from '../../services/api';
+import { entryKind, entryValues } from '../../services/entryText';
+import { isNotice, isOnlyHere, isWaiting, type Entry } from '../../services/sync';
+import { colors, space } from '../../theme';
+import { formatDateTime, formatTime } from '../../utils/dates';
+import { formatCount } from '../../utils/format';
+import { Badge, Button, Card, InfoRow, ProgressBar, Text, confirm, toast } from '../ui';
+
+const STATES = {
+  waiting: { label: 'Waiting', color: colors.info },
+  sent: { label: 'Sent', color: colors.success },
+  overridden: { label: 'Overridden', color: colors.warning },
+  refused: { label: 'Refused', color: colors.error },
+  lost: { label: 'Missing on server', color: colors.error },
+};
+const MOST_VALUES = 100;
+
+const showFailure = (error: unknown) => toast({ kind: 'error', title: messageOf(error) });
+
+/** One outbox item: what it holds, where it stands, and what can be done about it. */
+export function EntryCard({ entry }: { entry: Entry }) {
+  const engine = useEngine();
+  const progress = useSyncStatus(({ sending }) => (sending?.key === entry.key ? sending.progress : null));
+  const retryAt = useSyncStatus((status) =>
+    isWaiting(entry) && entry.attempts > 0 ? status.nextRetryAt : null,
+  );
+  const values = entryValues(entry, engine.records);
+  const { label, color } = STATES[entry.state];
+
+  async function dismiss() {
+    const agreed =
+      !isOnlyHere(entry) ||
+      (await confirm({
+        title: 'Discard this work?',
+        message: 'It is only on this device, and the office will not get it.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep',
+        destructive: true,
+      }));
+    if (agreed) await engine.dismiss(entry.key).catch(showFailure);
+  }
+
+  return (
+    <Card stripe={color} style={styles.card} contentStyle={styles.content}>
+      <View style={styles.row}>
+        <View style={styles.words}>
+          <Text variant="heading">{entry.subject}</Text>
+          <Text variant="caption" tone="muted">
+            {`${entryKind(entry)} · ${formatDateTime(entry.item.createdAt)}`}
+          </Text>
+        </View>
+        <Badge label={progress === null ? label : 'Sending'} color={color} />
+      </View>
+      {progress ? <ProgressBar value={progress} label={`Sending ${entry.subject}`} /> : null}
+      {values.length > 0 && (
+        <View>
+          {values.slice(0, MOST_VALUES).map(({ path, label: name, text, lost }, index) => (
+            <InfoRow
+              key={path}
+              label={lost ? `${name} (not applied)` : name}
+              value={text}
+              tone={lost ? 'warning' : undefined}
+              last={index === values.length - 1}
+            />
+          ))}
+          {values.length > MOST_VALUES && (
+            <Text tone="muted">{formatCount(values.length - MOST_VALUES, 'more value')}</Text>
+          )}
+        </View>
+      )}
+      {entry.problem ? <Text tone={isWaiting(entry) ? 'muted' : 'default'}>{entry.problem}</Text> : null}
+      {retryAt !== null && <Text tone="muted">{`Next try at ${formatTime(retryAt)}`}</Text>}
+      {isNotice(entry) && (
+        <View style={styles.row}>
+          <Button grow compact variant="secondary" label="Dismiss" onPress={dismiss} />
+          {isOnlyHere(entry) && (
+            <Button
+              grow
+              compact
+              label="Send again"
+              onPress={() => engine.retry(entry.key).catch(showFailure)}
+            />
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: space.md, marginBottom: space.sm },
+  content: { gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  words: { flex: 1 },
+});
