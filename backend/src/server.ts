@@ -5,10 +5,16 @@ import { createApp } from './app';
 import { beginEpoch } from './db/installation';
 import type { Backend } from './services/backend';
 
+// A video over a weak signal may take any time, so only silence ends a request. The keep-alive
+// outlasts the 60 seconds for which proxies commonly reuse a connection.
+const TIMEOUTS = { requestTimeout: 0, headersTimeout: 70_000, keepAliveTimeout: 65_000 };
+const SILENCE_MS = 5 * 60_000;
+const IDLE_SWEEP_MS = 50;
+
 export interface RunningServer {
   port: number;
-  /** Stops serving. The database stays open. */
-  close(): Promise<void>;
+  /** Stops serving, after giving requests in flight `graceMs` to finish. The database stays open. */
+  close(graceMs?: number): Promise<void>;
 }
 
 export interface ListenOptions {
@@ -23,14 +29,18 @@ export async function listen(
   { host, port, wrap = (app) => app }: ListenOptions,
 ): Promise<RunningServer> {
   await beginEpoch(backend.db);
-  const server = createServer(wrap(createApp(backend)));
+  const server = createServer(TIMEOUTS, wrap(createApp(backend))).setTimeout(SILENCE_MS);
   await once(server.listen(port, host), 'listening');
   return {
     port: (server.address() as AddressInfo).port,
-    async close() {
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
+    async close(graceMs = 0) {
+      const closed = once(server.close(), 'close');
+      if (graceMs === 0) server.closeAllConnections();
+      const sweep = setInterval(() => server.closeIdleConnections(), IDLE_SWEEP_MS);
+      const cutOff = setTimeout(() => server.closeAllConnections(), graceMs);
+      await closed;
+      clearInterval(sweep);
+      clearTimeout(cutOff);
     },
   };
 }

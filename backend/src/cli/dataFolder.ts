@@ -1,0 +1,67 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import pino from 'pino';
+import { openBackend, type Backend } from '../services/backend';
+import { isInitialized } from '../services/bootstrap';
+import { Failure, codeOf } from './failure';
+import type { DataOptions, PlainSettings } from './options';
+
+export const databaseFile = (dir: string): string => path.resolve(dir, 'field-survey.sqlite');
+export const mediaFolder = (dir: string): string => path.resolve(dir, 'media');
+
+export const notInitialized = (place: string): Failure =>
+  new Failure(
+    `There is no organization in ${place}. Check that this is the right place, or create one with "field-survey init".`,
+  );
+
+/** A new folder is private, because the database holds the key that signs tokens. */
+export function ensureWritable(dir: string): void {
+  try {
+    fs.mkdirSync(dir, { recursive: true, mode: 0o700 });
+    fs.accessSync(dir, fs.constants.W_OK);
+  } catch (error) {
+    throw new Failure(
+      `Cannot write to the folder ${path.resolve(dir)} (${codeOf(error)}). Check its permissions or choose another.`,
+    );
+  }
+}
+
+type Options = DataOptions & PlainSettings;
+
+/** Runs `work` on the installation, creating an empty one if there is none, and closes it. */
+export async function withData(
+  { data, databaseUrl, ...settings }: Options,
+  work: (backend: Backend) => Promise<void>,
+): Promise<void> {
+  const mediaDir = mediaFolder(data);
+  ensureWritable(data);
+  ensureWritable(mediaDir);
+  const database = databaseUrl ? { postgres: databaseUrl } : { sqlite: databaseFile(data) };
+  // Standard output is kept for what a script would read.
+  const log = pino(pino.destination(2));
+  const backend = await openBackend({ ...settings, database, mediaDir }, log).catch((error: Error) => {
+    if (!codeOf(error)) throw error;
+    throw new Failure(
+      `Cannot open ${database.sqlite ?? 'the PostgreSQL database'}: ${error.message || codeOf(error)}`,
+    );
+  });
+  try {
+    await work(backend);
+  } finally {
+    await backend.db.destroy();
+  }
+}
+
+/** Like `withData`, but a mistyped folder is refused and never becomes a new, empty installation. */
+export async function withInstallation(
+  options: Options,
+  work: (backend: Backend) => Promise<void>,
+): Promise<void> {
+  const place = options.databaseUrl ? 'the PostgreSQL database' : path.resolve(options.data);
+  if (!options.databaseUrl && !fs.statSync(databaseFile(options.data), { throwIfNoEntry: false }))
+    throw notInitialized(place);
+  await withData(options, async (backend) => {
+    if (!(await isInitialized(backend.db))) throw notInitialized(place);
+    await work(backend);
+  });
+}
