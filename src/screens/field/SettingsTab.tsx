@@ -1,3 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { ROLE_LABELS, canAdminister, isSysAdmin } from '../../../domain';
+import { SignOutButton } from '../../components/access/SignOutButton';
+import { SECTIONS } from '../../components/admin/sections';
+import { SyncCard } from '../../components/sync/SyncCard';
+import { Avatar, Card, MenuRow, Page, Text } from '../../components/ui';
+import { useMe, useOrgId, useRecord } from '../../hooks/workspace';
+import { roleColors, space } from '../../theme';
+
 export function SettingsTab() {
-  return null;
+  const navigation = useNavigation();
+  const me = useMe();
+  const organization = useRecord('organization', useOrgId());
+  const sections = Object.values(SECTIONS).filter(({ list }) => list !== 'Organizations' || isSysAdmin(me));
+  return (
+    <Page>
+      <Text role="heading" variant="title">
+        Settings
+      </Text>
+      <Card contentStyle={styles.profile}>
+        <Avatar name={me.name} color={roleColors[me.role]} size={56} />
+        <View style={styles.words}>
+          <Text variant="heading">{me.name}</Text>
+          <Text tone="muted">{me.email}</Text>
+          <Text variant="caption" tone="muted">
+            {[ROLE_LABELS[me.role], organization?.name].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+      </Card>
+      <MenuRow
+        icon="account-circle-outline"
+        title="Profile"
+        subtitle="Your details and password"
+        onPress={() => navigation.navigate('Profile')}
+      />
+      <SyncCard />
+      {canAdminister(me) && (
+        <View style={styles.menu}>
+          <Text role="heading" aria-level={2} variant="overline" tone="primary">
+            Administration
+          </Text>
+          {sections.map(({ list, icon, title, purpose }) => (
+            <MenuRow
+              key={list}
+              icon={icon}
+              title={title}
+              subtitle={purpose}
+              onPress={() => navigation.navigate(list)}
+            />
+          ))}
+        </View>
+      )}
+      <SignOutButton />
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({
+  profile: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+  menu: { gap: space.sm },
+});
