@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { InvalidArgumentError, Option } from 'commander';
+import express from 'express';
 import type { Settings } from '../services/backend';
 
 export interface DataOptions {
@@ -32,9 +33,13 @@ function parseOrigin(text: string): string {
 }
 
 function parseTrustProxy(text: string): number | string {
-  if (/^(true|false)$/i.test(text))
+  const value = /^\d+$/.test(text) ? Number(text) : text;
+  try {
+    express().set('trust proxy', value);
+  } catch {
     throw new InvalidArgumentError('Give the number of proxies, such as 1, or their addresses.');
-  return /^\d+$/.test(text) ? Number(text) : text;
+  }
+  return value;
 }
 
 const parseList = (text: string) =>
