@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { launchAs, openTab, phoneWorld, press, type } from '../support/native/phone';
 
 const world = phoneWorld();
@@ -36,4 +36,22 @@ test('a worker sees no administration, and only their own figures', async () => 
   await screen.findByText('Worker totals');
   expect(screen.getByText('Wes Turner')).toBeTruthy();
   expect(screen.queryByText('Vera Novak')).toBeNull();
+});
+
+test('an admin makes a table of a layer and sees its objects as rows', async () => {
+  const schema = [{ key: 'tag', label: 'Tag', type: 'text' }];
+  const layer = await world.admin.create('layer', { name: 'Hydrants', geometryType: 'point', schema });
+  const geometry = { type: 'Point', coordinates: [8.54, 47.37] };
+  await world.admin.create('object', { layerId: layer.id, geometry, attributes: { tag: '007' } });
+  await launchAs(world.admin);
+  await openTab('Settings');
+  await press(/Data Tables/);
+  await press('Add data table');
+  await type('Name', 'Register');
+  fireEvent.press(await screen.findByLabelText(/^Layer\b/));
+  fireEvent.press(await screen.findByText('Hydrants'));
+  await press('Save');
+  await press(/Register/);
+  await press('View rows');
+  expect(await screen.findByText('Tag: 007')).toBeTruthy();
 });

@@ -1,4 +1,5 @@
 import { canAdminister, isSysAdmin } from '../../../domain';
+import { DataTableRows } from '../../screens/admin/DataTableRows';
 import { DataTableForm, DataTables } from '../../screens/admin/DataTables';
 import { DirectoryForm, Directories } from '../../screens/admin/Directories';
 import { LayerForm, Layers } from '../../screens/admin/Layers';
@@ -13,6 +14,7 @@ type FormParams = { id?: string } | undefined;
 export type AdminParams = {
   DataTables: undefined;
   DataTableForm: FormParams;
+  DataTableRows: { id: string };
   Directories: undefined;
   DirectoryForm: FormParams;
   Layers: undefined;
@@ -36,6 +38,12 @@ export const adminRoutes: RouteDefs<AdminParams> = {
     component: DataTableForm,
     title: 'Data table',
     path: 'settings/data-tables/edit',
+    allowed: canAdminister,
+  },
+  DataTableRows: {
+    component: DataTableRows,
+    title: 'Rows',
+    path: 'settings/data-tables/:id/rows',
     allowed: canAdminister,
   },
   Directories: {

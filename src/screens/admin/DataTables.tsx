@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { DataTable } from '../../../domain';
 import { RecordForm } from '../../components/admin/RecordForm';
 import { RecordList } from '../../components/admin/RecordList';
 import { RecordPicker } from '../../components/admin/RecordPicker';
-import { ChoiceChips, TextField } from '../../components/ui';
+import { Button, ChoiceChips, TextField } from '../../components/ui';
 import { useList } from '../../hooks/workspace';
 import { formatCount } from '../../utils/format';
 
@@ -13,6 +14,7 @@ export function DataTables() {
 }
 
 export function DataTableForm() {
+  const navigation = useNavigation();
   const layers = useList('layer');
   const schemaOf = (layerId: string) => layers.find(({ id }) => id === layerId)?.schema ?? [];
   return (
@@ -22,7 +24,7 @@ export function DataTableForm() {
       check={({ layerId }) => (layerId ? {} : { layerId: 'Choose a layer.' })}
       deleteWarning="The layer and its objects stay. So does a table that is still needed."
     >
-      {({ values: { name, layerId, columns }, set, problems }) => (
+      {({ values: { name, layerId, columns }, set, problems, record }) => (
         <>
           <TextField
             label="Name"
@@ -47,6 +49,14 @@ export function DataTableForm() {
               onChange={(keys: string[]) =>
                 set({ columns: schemaOf(layerId).filter(({ key }) => keys.includes(key)) })
               }
+            />
+          )}
+          {record && (
+            <Button
+              variant="secondary"
+              icon="table"
+              label="View rows"
+              onPress={() => navigation.navigate('DataTableRows', { id: record.id })}
             />
           )}
         </>
