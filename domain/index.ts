@@ -1,3 +1,4 @@
+export * from './access';
 export * from './apply';
 export * from './changes';
 export * from './errors';

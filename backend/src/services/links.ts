@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { Refusal, type SignIn } from '../../../domain';
+import { Refusal, type LinkPreview, type PersonalLink, type SignIn } from '../../../domain';
 import type { Db } from '../db/schema';
 import { write } from '../db/writer';
 import type { Backend } from './backend';
@@ -7,12 +7,6 @@ import { checkStanding, findAccount, newTokenId, signToken } from './tokens';
 
 const LIFETIME_MS = 7 * 24 * 60 * 60_000;
 const REPEAT_WINDOW_MS = 10 * 60_000;
-
-export interface PersonalLink {
-  code: string;
-  url: string;
-  expiresAt: string;
-}
 
 const hashOf = (text: string) => createHash('sha256').update(text).digest('hex');
 
@@ -57,12 +51,9 @@ async function openLink(db: Db, code: string, deviceId?: string) {
   return { link, ...account };
 }
 
-export async function previewLink(
-  { db }: Backend,
-  code: string,
-): Promise<{ name: string; organization: string }> {
+export async function previewLink({ db }: Backend, code: string): Promise<LinkPreview> {
   const { user, organization } = await openLink(db, code);
-  return { name: user.name, organization: organization.name };
+  return { userId: user.id, name: user.name, organization: organization.name };
 }
 
 export function redeemLink(backend: Backend, code: string, deviceId?: string): Promise<SignIn> {

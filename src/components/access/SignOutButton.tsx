@@ -1,3 +1,12 @@
+import { endSession } from '../../store/session';
+import { useCurrentWorkspace } from '../../store/workspace';
+import { Button } from '../ui';
+import { mayLeave } from './leaving';
+
 export function SignOutButton() {
-  return null;
+  const { workspace } = useCurrentWorkspace();
+  const signOut = async () => {
+    if (await mayLeave(workspace, 'Sign out?')) await endSession();
+  };
+  return <Button label="Sign out" icon="logout" variant="danger" onPress={signOut} />;
 }

@@ -1,15 +1,98 @@
-import { useState } from 'react';
-import { Button, Page, TextField } from '../../components/ui';
-import { signInWithPassword } from '../../store/session';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+import { Button, Callout, Text, TextField } from '../../components/ui';
+import { useSessionStore } from '../../store/session';
+import { AuthFrame } from './AuthFrame';
+import { signInWithLink, signInWithPassword, useAttempt } from './signIn';
 
-export function SignInScreen() {
+function PasswordSignIn({ busy }: { busy: boolean }) {
   const [email, setEmail] = useState('');
   const [password, setPassword] = useState('');
+  const [tried, setTried] = useState(false);
+  const passwordInput = useRef<TextInput>(null);
+  const submit = () => {
+    setTried(true);
+    if (email.trim() && password) void signInWithPassword(email, password);
+  };
   return (
-    <Page topInset>
-      <TextField label="Email" value={email} onChangeText={setEmail} />
-      <TextField label="Password" secure value={password} onChangeText={setPassword} />
-      <Button label="Sign in" onPress={() => signInWithPassword(email, password)} />
-    </Page>
+    <>
+      <TextField
+        label="Email"
+        value={email}
+        onChangeText={setEmail}
+        error={tried && !email.trim() ? 'Enter your email.' : null}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="next"
+        onSubmitEditing={() => passwordInput.current?.focus()}
+      />
+      <TextField
+        ref={passwordInput}
+        label="Password"
+        secure
+        value={password}
+        onChangeText={setPassword}
+        error={tried && !password ? 'Enter your password.' : null}
+        autoComplete="current-password"
+        autoCapitalize="none"
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+      <Button label="Sign in" busy={busy} onPress={submit} />
+    </>
+  );
+}
+
+function LinkSignIn({ busy }: { busy: boolean }) {
+  const [text, setText] = useState('');
+  const submit = () => void signInWithLink(text);
+  return (
+    <>
+      <TextField
+        label="Personal link or code"
+        hint="Paste it from your administrator's message."
+        value={text}
+        onChangeText={setText}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+      <Button label="Continue" busy={busy} onPress={submit} />
+    </>
+  );
+}
+
+export function SignInScreen() {
+  const { busy, problem, retry } = useAttempt();
+  const notice = useSessionStore((state) => state.notice);
+  const [byLink, setByLink] = useState(false);
+  const [message, loss] = (problem ?? notice)?.split('\n') ?? [];
+  return (
+    <AuthFrame>
+      <Text role="heading" variant="title">
+        Welcome
+      </Text>
+      {message ? (
+        <Callout
+          kind="error"
+          message={message}
+          action={retry ? { label: 'Try the link again', onPress: retry } : undefined}
+        />
+      ) : null}
+      {loss ? <Callout kind="warning" message={loss} /> : null}
+      {byLink ? <LinkSignIn busy={busy} /> : <PasswordSignIn busy={busy} />}
+      <Button
+        variant="quiet"
+        label={byLink ? 'Use a password' : 'Use a personal link'}
+        onPress={() => setByLink(!byLink)}
+      />
+      <Text variant="caption" tone="muted" center>
+        Can’t get in? Ask your administrator for a personal link.
+      </Text>
+    </AuthFrame>
   );
 }
