@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import type { Media } from '../../../domain';
+import { useEngine, useSyncStatus } from '../../hooks/workspace';
+import { messageOf } from '../../services/api';
+import { space } from '../../theme';
+import { formatTime } from '../../utils/dates';
+import { Button, Callout, confirm, toast } from '../ui';
+import { nounOf } from './MediaTile';
+
+const report = (error: unknown) => toast({ kind: 'error', title: messageOf(error) });
+
+export function FailedUpload({ media }: { media: Media }) {
+  const engine = useEngine();
+  const problem = useSyncStatus(({ entries }) => entries.find(({ key }) => key === media.id)?.problem);
+
+  async function remove() {
+    const sure = await confirm({
+      title: `Remove this ${media.type}?`,
+      message: 'The office has no copy of it.',
+      confirmLabel: 'Remove',
+      destructive: true,
+    });
+    if (sure) await engine.dismiss(media.id).catch(report);
+  }
+
+  return (
+    <View style={styles.stack}>
+      <Callout
+        kind="error"
+        title={`${nounOf(media)} from ${formatTime(media.takenAt)} was not sent`}
+        message={problem ?? 'The server does not have it.'}
+      />
+      <View style={styles.row}>
+        <Button
+          label="Retry"
+          variant="secondary"
+          compact
+          grow
+          onPress={() => engine.retry(media.id).catch(report)}
+        />
+        <Button label="Remove" variant="quiet" compact grow onPress={remove} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.sm },
+  row: { flexDirection: 'row', gap: space.sm },
+});

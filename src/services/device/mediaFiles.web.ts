@@ -1,0 +1,39 @@
+import { clear, createStore, del, get, set } from 'idb-keyval';
+import { lazy } from '../../utils/locale';
+
+const store = lazy(() => createStore('field-survey-media', 'files'));
+const addresses = new Map<string, string>();
+
+function revoke(name: string): void {
+  const address = addresses.get(name);
+  if (address) URL.revokeObjectURL(address);
+  addresses.delete(name);
+}
+
+export async function keepFile(uri: string, name: string): Promise<number> {
+  const blob = await (await fetch(uri)).blob();
+  await set(name, blob, store());
+  URL.revokeObjectURL(uri);
+  return blob.size;
+}
+
+export const filePart = (name: string, _type?: string): Promise<Blob | undefined> => get<Blob>(name, store());
+
+export async function fileUri(name: string): Promise<string | undefined> {
+  const blob = await filePart(name);
+  if (blob && !addresses.has(name)) addresses.set(name, URL.createObjectURL(blob));
+  return blob && addresses.get(name);
+}
+
+export async function removeFile(name: string): Promise<void> {
+  revoke(name);
+  await del(name, store());
+}
+
+export async function removeAllFiles(): Promise<void> {
+  [...addresses.keys()].forEach(revoke);
+  await clear(store());
+}
+
+/** A blob address carries no time. */
+export const modifiedAt = (_uri: string): number | null => null;

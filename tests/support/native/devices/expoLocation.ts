@@ -1,0 +1,7 @@
+jest.mock('expo-location', () => ({
+  Accuracy: { Balanced: 3, High: 4 },
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  getCurrentPositionAsync: jest.fn(() => Promise.reject(new Error('Location is unavailable.'))),
+  getLastKnownPositionAsync: jest.fn(async () => null),
+}));

@@ -1,0 +1,62 @@
+// Files live in `files`, by address.
+jest.mock('expo-file-system', () => {
+  const files = new Map();
+  const join = (parts) => parts.map((part) => part.uri ?? part).join('/');
+  class Directory {
+    constructor(...parts) {
+      this.uri = join(parts);
+      this.exists = true;
+    }
+    create() {}
+    delete() {
+      for (const uri of files.keys()) if (uri.startsWith(`${this.uri}/`)) files.delete(uri);
+    }
+  }
+  class File {
+    constructor(...parts) {
+      this.uri = join(parts);
+      this.lastModified = Date.now();
+    }
+    get exists() {
+      return files.has(this.uri);
+    }
+    get size() {
+      return files.get(this.uri)?.length ?? 0;
+    }
+    async move(target) {
+      files.set(target.uri, files.get(this.uri));
+      this.delete();
+    }
+    delete() {
+      files.delete(this.uri);
+    }
+  }
+  return { files, File, Directory, Paths: { document: 'file:///documents', cache: 'file:///cache' } };
+});
+
+jest.mock('expo-image-picker', () => ({
+  UIImagePickerControllerQualityType: { Medium: 1 },
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchCameraAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+  getPendingResultAsync: jest.fn(async () => null),
+}));
+
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: {
+    manipulate(uri) {
+      const context = {
+        resize: () => context,
+        renderAsync: async () => ({ width: 4000, height: 3000, saveAsync: async () => ({ uri }) }),
+      };
+      return context;
+    },
+  },
+}));
+
+jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));
+
+jest.mock('expo-video', () => {
+  const player = { addListener: () => ({ remove() {} }) };
+  return { VideoView: 'VideoView', useVideoPlayer: () => player };
+});
