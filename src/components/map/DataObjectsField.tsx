@@ -1,6 +1,98 @@
-import type { FieldProps } from '../ui';
-export function DataObjectsField(
-  _props: FieldProps & { dataTableId: string; value: string[]; onChange: (ids: string[]) => void },
-) {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LIMITS, type AttributeDef } from '../../../domain';
+import { OBJECT_DELETED, useObjectName } from '../../hooks/useObjectName';
+import { useEngine, useRecord } from '../../hooks/workspace';
+import { valueText } from '../../services/valueText';
+import { space } from '../../theme';
+import { Button, IconButton, Labeled, MenuRow, Text, type FieldProps } from '../ui';
+import { ObjectPicker } from './ObjectPicker';
+
+interface Props extends FieldProps {
+  dataTableId: string;
+  value: string[];
+  onChange: (ids: string[]) => void;
 }
+
+export function DataObjectsField({ dataTableId, value, onChange, ...field }: Props) {
+  const [open, setOpen] = useState(false);
+  const table = useRecord('dataTable', dataTableId);
+  const layer = useRecord('layer', table?.layerId);
+  const layers = useMemo(() => (layer && !layer.deleted ? [layer] : []), [layer]);
+  return (
+    <Labeled {...field}>
+      {value.map((id) => (
+        <ObjectRow
+          key={id}
+          objectId={id}
+          columns={table?.columns ?? []}
+          onRemove={field.disabled ? undefined : () => onChange(value.filter((each) => each !== id))}
+        />
+      ))}
+      {field.disabled ? (
+        value.length === 0 && <Text tone="muted">No objects</Text>
+      ) : (
+        <Button
+          label="Add object"
+          aria-label={`Add object to ${field.label}`}
+          icon="plus"
+          variant="secondary"
+          disabled={value.length >= LIMITS.objectsPerField}
+          onPress={() => setOpen(true)}
+        />
+      )}
+      {open && (
+        <ObjectPicker
+          title={field.label}
+          layers={layers}
+          onPick={({ id }) => value.includes(id) || onChange([...value, id])}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </Labeled>
+  );
+}
+
+function ObjectRow({
+  objectId,
+  columns,
+  onRemove,
+}: {
+  objectId: string;
+  columns: AttributeDef[];
+  onRemove?: () => void;
+}) {
+  const navigation = useNavigation();
+  const { records } = useEngine();
+  const object = useRecord('object', objectId);
+  const name = useObjectName(objectId);
+  const details = columns.flatMap((def) => {
+    const text = valueText(def, object?.attributes[def.key], records);
+    return text && text !== name ? `${def.label}: ${text}` : [];
+  });
+  return (
+    <View style={styles.row}>
+      <View style={styles.main}>
+        {name === null ? (
+          <Text tone="muted">{OBJECT_DELETED}</Text>
+        ) : (
+          <MenuRow
+            icon="map-marker-outline"
+            title={name}
+            subtitle={details.join(' · ')}
+            onPress={() => navigation.navigate('ObjectEditor', { objectId })}
+          />
+        )}
+      </View>
+      {onRemove && (
+        <IconButton icon="close" label={`Remove ${name ?? 'deleted object'}`} onPress={onRemove} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  main: { flex: 1 },
+});

@@ -1,0 +1,21 @@
+import type { LatLng } from '../../../domain';
+import { IconButton, toast } from '../ui';
+
+interface Props {
+  locate: () => Promise<LatLng | null>;
+  onFound: (place: LatLng) => void;
+}
+
+export function LocateButton({ locate, onFound }: Props) {
+  async function find() {
+    const place = await locate();
+    if (place) onFound(place);
+    else
+      toast({
+        kind: 'warning',
+        title: 'Your position was not found',
+        detail: 'Turn on location and allow it for this app.',
+      });
+  }
+  return <IconButton variant="floating" icon="crosshairs-gps" label="My position" onPress={find} />;
+}
