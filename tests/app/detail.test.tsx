@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { marksOf, readNumber } from '../../domain/numbers';
 import { launchAs, phoneWorld, press, type } from '../support/native/phone';
 
@@ -32,6 +32,19 @@ describe('on the phone', () => {
     await type('Reason', 'Road closed');
     await press('Reject task');
     await officeHas({ status: 'rejected', rejectReason: 'Road closed' });
+  });
+
+  test('a new task needs a title and is due at the end of today', async () => {
+    await launchAs(world.dispatcher);
+    await press('+ New task');
+    await press('Send task');
+    await screen.findByText('Give the task a title.');
+    await type('Title', 'Read meter');
+    await press(/^Assignee/);
+    fireEvent.press(await screen.findByText('Wes Turner'));
+    await press('Send task');
+    const dueAt = new Date(new Date().setHours(23, 59, 59, 999)).toISOString();
+    await officeHas({ title: 'Read meter', assigneeId: world.worker.id, status: 'new', dueAt });
   });
 
   test('a dispatcher edits a task and leaves the rest as it was', async () => {
