@@ -1,5 +1,5 @@
 import { cameraStops } from '@maplibre/maplibre-react-native';
-import { screen, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { statusColors } from '../../src/theme';
 import { SITE } from '../support/crew';
 import { launchAs, openTab, phoneWorld, press, type } from '../support/native/phone';
@@ -32,4 +32,14 @@ test('acceptance check 11: Jump to object centres the map and opens the card', a
   expect(card.queryByRole('button', { name: 'Edit' })).toBeNull();
   const [pin] = screen.getByTestId('map-source-tasks').props.data.features;
   expect(pin.properties).toEqual({ id: task.id, color: statusColors.new });
+});
+
+test('an edited attribute shows on the map card', async () => {
+  await jumpToValve(['worker']);
+  await press('Edit');
+  await type(/^Name/, 'Main valve');
+  await press('Save');
+  await waitFor(() =>
+    expect(within(screen.getByTestId('map-card')).getAllByText('Main valve')).toHaveLength(2),
+  );
 });
