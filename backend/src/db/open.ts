@@ -1,4 +1,5 @@
 import { Kysely, PostgresDialect, type Dialect } from 'kysely';
+import { Pool, TypeOverrides, types } from 'pg';
 import { migrate } from './migrations';
 import type { Db, Tables } from './schema';
 import { sqliteDialect } from './sqlite';
@@ -6,8 +7,7 @@ import { sqliteDialect } from './sqlite';
 /** A SQLite file (or `:memory:`), or a PostgreSQL URL. */
 export type DatabaseSetting = { sqlite: string } | { postgres: string };
 
-async function postgresDialect(connectionString: string, onError: (error: Error) => void): Promise<Dialect> {
-  const { Pool, TypeOverrides, types } = (await import('pg')).default;
+function postgresDialect(connectionString: string, onError: (error: Error) => void): Dialect {
   const parsers = new TypeOverrides();
   parsers.setTypeParser(types.builtins.INT8, Number);
   const pool = new Pool({ connectionString, types: parsers, connectionTimeoutMillis: 10_000 });
@@ -18,7 +18,7 @@ async function postgresDialect(connectionString: string, onError: (error: Error)
 
 export async function openDatabase(setting: DatabaseSetting, onError: (error: Error) => void): Promise<Db> {
   const dialect =
-    'sqlite' in setting ? sqliteDialect(setting.sqlite) : await postgresDialect(setting.postgres, onError);
+    'sqlite' in setting ? sqliteDialect(setting.sqlite) : postgresDialect(setting.postgres, onError);
   const db = new Kysely<Tables>({ dialect });
   try {
     await migrate(db);
