@@ -1,0 +1,85 @@
+import sharp from 'sharp';
+import { SITE } from '../tests/support/crew';
+import { DESK, ON_SITE, button, expect, openTab, shown, test } from './support/fixtures';
+
+const TITLE = 'Flush hydrant 12';
+const row = (page, title = TITLE) => button(page, new RegExp(`^${title}`));
+
+async function addPhoto(page) {
+  const create = { width: 800, height: 600, channels: 3, background: '#4a7' };
+  const buffer = await sharp({ create }).jpeg().toBuffer();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Add photo').click();
+  await (await chooser).setFiles({ name: 'site.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(button(page, /^Photo/)).toBeVisible();
+}
+
+test('acceptance check 2: a worker with no tasks is told so', async ({ open, crew }) => {
+  await expect(shown(await open(crew.worker), 'No tasks assigned.')).toBeVisible();
+});
+
+test('acceptance checks 3, 4 and 5: a task is sent, completed offline with a geotagged photo, and seen at the office', async ({
+  open,
+  crew,
+  server,
+}) => {
+  const office = await open(crew.dispatcher, DESK);
+  const phone = await open(crew.worker, ON_SITE);
+  await button(office, /New task/).click();
+  await office.getByRole('textbox', { name: 'Title' }).fill(TITLE);
+  await button(office, /^Assignee/).click();
+  await shown(office, crew.worker.user.name).last().click();
+  await button(office, 'Send task').click();
+  await expect.poll(async () => (await crew.dispatcher.pull()).tasks.length).toBe(1);
+
+  await button(phone, 'Refresh').click();
+  await expect(row(phone)).toHaveAccessibleName(/New/);
+  await row(phone).click();
+  await button(phone, 'Accept').click();
+  await button(phone, 'Start').click();
+  await expect.poll(async () => (await crew.dispatcher.pull()).tasks[0].status).toBe('inProgress');
+
+  await phone.context().setOffline(true);
+  await addPhoto(phone);
+  await button(phone, 'Complete').click();
+  await expect(shown(phone, 'Done').first()).toBeVisible();
+  await expect(shown(phone, '2 pending uploads')).toBeVisible();
+  await phone.context().setOffline(false);
+  await expect(shown(phone, /pending upload/)).toHaveCount(0);
+
+  await server.restart();
+  const { media } = await crew.dispatcher.pull();
+  expect(media).toMatchObject([SITE]);
+  await office.goto('/');
+  await expect(row(office)).toHaveAccessibleName(/Done/);
+  await row(office).click();
+  await expect(
+    button(office, /^Photo/)
+      .locator('img')
+      .first(),
+  ).not.toHaveJSProperty('naturalWidth', 0);
+  await office.goto('/');
+  await openTab(office, 'Map');
+  await expect(office.locator(`[data-drawn~="${media[0].id}"]`).last()).toBeVisible();
+});
+
+test('acceptance check 6: a photo without location permission is saved and marked', async ({
+  open,
+  crew,
+}) => {
+  await crew.addTask({ title: TITLE, status: 'inProgress' });
+  const phone = await open(crew.worker);
+  await row(phone).click();
+  await addPhoto(phone);
+  await expect(shown(phone, 'no location')).toBeVisible();
+});
+
+test('acceptance check 7: an empty required field blocks Complete', async ({ open, crew }) => {
+  const def = await crew.admin.create('fieldDef', { label: 'Pressure', type: 'number', required: true });
+  await crew.addTask({ title: TITLE, status: 'inProgress', fields: [{ defId: def.id }] });
+  const phone = await open(crew.worker);
+  await row(phone).click();
+  await button(phone, 'Complete').click();
+  await expect(phone.getByRole('textbox', { name: 'Pressure' })).toHaveAttribute('aria-invalid', 'true');
+  expect((await crew.dispatcher.pull()).tasks[0].status).toBe('inProgress');
+});
