@@ -11,5 +11,6 @@ export * from './permissions';
 export * from './primitives';
 export * from './records';
 export * from './tasks';
+export * from './tracking';
 export * from './values';
 export * from './wire';

@@ -8,6 +8,7 @@ import { healthRoutes } from './routes/health';
 import { layerRoutes } from './routes/layers';
 import { mapRoutes } from './routes/map';
 import { mediaRoutes } from './routes/media';
+import { pingRoutes } from './routes/pings';
 import { syncRoutes } from './routes/sync';
 import { userRoutes } from './routes/users';
 import { webRoutes } from './routes/web';
@@ -20,6 +21,7 @@ const ROUTES = [
   userRoutes,
   mediaRoutes,
   mapRoutes,
+  pingRoutes,
   layerRoutes,
   webRoutes,
 ];

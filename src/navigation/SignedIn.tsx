@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SyncBanner } from '../components/sync/SyncBanner';
+import { useBackgroundTracking } from '../hooks/useBackgroundTracking';
 import { useCaptureRecovery } from '../hooks/useCaptureRecovery';
 import { useTaskNotices } from '../hooks/useTaskNotices';
 import { useMe } from '../hooks/workspace';
@@ -63,6 +64,7 @@ const withBanner = ({ children }: { children: ReactElement }) => (
 function Background() {
   useTaskNotices();
   useCaptureRecovery();
+  useBackgroundTracking();
   return null;
 }
 

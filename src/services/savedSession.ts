@@ -2,6 +2,7 @@ import type { SignIn, User } from '../../domain';
 import { deviceStorage } from './device/storage';
 import { tokenVault } from './device/token';
 import { wipeMedia } from './media/wipe';
+import { wipeTracking } from './tracking';
 import { parseStored } from './sync/storage';
 
 const USER = 'session';
@@ -15,7 +16,7 @@ export async function wipeDevice(notice = ''): Promise<void> {
   await deviceStorage.set(WIPING, notice).catch(() => undefined);
   const clearStorage = async () =>
     deviceStorage.remove((await deviceStorage.keys()).filter((key) => key !== WIPING));
-  const results = await Promise.allSettled([tokenVault.clear(), clearStorage(), wipeMedia()]);
+  const results = await Promise.allSettled([tokenVault.clear(), clearStorage(), wipeMedia(), wipeTracking()]);
   if (results.some(({ status }) => status === 'rejected')) {
     throw new Error('Some data could not be erased from this device. Try again.');
   }

@@ -4,6 +4,7 @@ import { ROLE_LABELS, canAdminister, isSysAdmin } from '../../../domain';
 import { SignOutButton } from '../../components/access/SignOutButton';
 import { SECTIONS } from '../../components/admin/sections';
 import { SyncCard } from '../../components/sync/SyncCard';
+import { TrackingSwitch } from '../../components/TrackingSwitch';
 import { Avatar, Card, MenuRow, Page, Text } from '../../components/ui';
 import { useMe, useOrgId, useRecord } from '../../hooks/workspace';
 import { roleColors, space } from '../../theme';
@@ -34,6 +35,7 @@ export function SettingsTab() {
         subtitle="Your details and password"
         onPress={() => navigation.navigate('Profile')}
       />
+      <TrackingSwitch />
       <SyncCard />
       {canAdminister(me) && (
         <View style={styles.menu}>
