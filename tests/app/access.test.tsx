@@ -1,9 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
-import { MESSAGES } from '../../domain';
+import { MESSAGES, linkCodeIn } from '../../domain';
+import { UserAccess } from '../../src/components/access/UserAccess';
+import { ConfirmHost } from '../../src/components/ui';
 import { useSessionStore } from '../../src/store/session';
+import { WorkspaceProvider } from '../../src/store/workspace';
 import { clientFor } from '../support/client';
 import { PASSWORD } from '../support/crew';
 import { kill, launch, launchAs, phoneWorld, press, setAirplaneMode, type } from '../support/native/phone';
@@ -116,4 +119,47 @@ test('wrong passwords throttle that account and not a colleague at the same addr
   for (let tries = 0; tries < 10; tries++) expect((await login(world.worker, 'wrong')).status).toBe(401);
   expect((await login(world.worker, PASSWORD)).status).toBe(429);
   expect((await login(world.worker2, PASSWORD)).status).toBe(200);
+});
+
+test('field case 17: another person’s link asks before unsent work is erased', async () => {
+  const { url } = await linkFor(world.worker2);
+  await withUnsentWork();
+  const lastTry = jest.spyOn(engine(), 'syncNow').mockResolvedValue(false);
+  const { api } = useSessionStore.getState().workspace;
+  jest.spyOn(api, 'call').mockRejectedValue(new Error('The upload is stuck.'));
+  await setAirplaneMode(false);
+  await act(async () => Linking.tap(url));
+  await screen.findByText(/^1 unsent item will be erased/);
+  expect(lastTry).toHaveBeenCalled();
+  await press('Stay');
+  await act(async () => {});
+  expect(engine().status).toMatchObject({ user: { id: world.worker.id }, pending: 1 });
+
+  await act(async () => Linking.tap(url));
+  await press('Erase and sign out');
+  await waitFor(() => expect(engine().status.user.id).toBe(world.worker2.id));
+  await act(() => engine().syncNow());
+  expect(engine().records.all('task')).toEqual([]);
+  expect((await world.dispatcher.pull()).tasks[0].status).toBe('new');
+});
+
+test('an administrator issues a link that works, then blocks its user', async () => {
+  await launchAs(world.admin);
+  const { workspace } = useSessionStore.getState();
+  await act(() => workspace.engine.syncNow());
+  screen.unmount();
+  render(
+    <WorkspaceProvider workspace={workspace}>
+      <UserAccess user={world.worker.user} />
+      <ConfirmHost />
+    </WorkspaceProvider>,
+  );
+  await press('Create personal link');
+  const code = linkCodeIn((await screen.findByTestId('personal-link')).props.children);
+  const { data } = await clientFor(world.server.url).http.post('/auth/link', { code });
+  expect(data.user.id).toBe(world.worker.id);
+  await press('Block user');
+  await screen.findByText(/never synced\. Any unsent work/);
+  await press('Block');
+  await waitFor(async () => expect((await world.worker.http.get('/sync')).data.error).toBe('blocked'));
 });
