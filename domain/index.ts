@@ -5,6 +5,7 @@ export * from './errors';
 export * from './geometry';
 export * from './history';
 export * from './kinds';
+export * from './layerImport';
 export * from './limits';
 export * from './outbox';
 export * from './permissions';

@@ -8,6 +8,7 @@ import {
   type Role,
 } from '../../../domain';
 import { TYPE_LABELS, optionsOf } from '../../components/admin/fieldTypes';
+import { LayerImport } from '../../components/admin/LayerImport';
 import { RecordForm, type Problems } from '../../components/admin/RecordForm';
 import { RecordList } from '../../components/admin/RecordList';
 import { RecordPicker } from '../../components/admin/RecordPicker';
@@ -80,6 +81,7 @@ export function LayerForm() {
               value={values.editableRoles}
               onChange={(editableRoles: Role[]) => set({ editableRoles })}
             />
+            <LayerImport layer={record} />
             {schema.map(({ key, label, type, required, directoryId }, at) => (
               <Section
                 key={key}
