@@ -3,6 +3,7 @@ import express, { type Express } from 'express';
 import { Refusal } from '../../domain';
 import { answerErrors } from './middleware/errors';
 import { protect } from './middleware/protect';
+import { appLinkRoutes } from './routes/appLinks';
 import { authRoutes } from './routes/auth';
 import { healthRoutes } from './routes/health';
 import { layerRoutes } from './routes/layers';
@@ -23,6 +24,7 @@ const ROUTES = [
   mapRoutes,
   pingRoutes,
   layerRoutes,
+  appLinkRoutes,
   webRoutes,
 ];
 

@@ -92,3 +92,9 @@ test("only administrators of the layer's organization import", async () => {
   expect((await send(layer, file, world.dispatcher)).status).toBe(403);
   expect((await send(layer, file, outsider)).status).toBe(404);
 });
+
+test('a number that would be rounded is refused by name', async () => {
+  const file = fileOf([feature({ meter: 1 })]).replace('"meter":1', '"meter":12345678901234567890');
+  const { status, data } = await send(await addLayer(), file);
+  expect([status, data.message]).toEqual([400, expect.stringContaining('"meter"')]);
+});

@@ -37,6 +37,11 @@ function propertyTypes(features: Feature[]) {
   const types = new Map<string, AttributeType | undefined>();
   for (const { properties } of features) {
     for (const [name, value] of Object.entries(properties)) {
+      // Parsing has already rounded it, so loading it would store a different number.
+      demand(
+        !Number.isInteger(value) || Number.isSafeInteger(value),
+        `"${name}" holds a number too long to keep exactly. Export that property as text.`,
+      );
       const known = types.get(name);
       if (known === 'text') continue;
       const type = typeOf(value) ?? known;
