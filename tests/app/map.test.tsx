@@ -1,5 +1,5 @@
 import { cameraStops } from '@maplibre/maplibre-react-native';
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { statusColors } from '../../src/theme';
 import { SITE } from '../support/crew';
 import { launchAs, openTab, phoneWorld, press, type } from '../support/native/phone';
@@ -42,4 +42,24 @@ test('an edited attribute shows on the map card', async () => {
   await waitFor(() =>
     expect(within(screen.getByTestId('map-card')).getAllByText('Main valve')).toHaveLength(2),
   );
+});
+
+test("a dispatcher sees a worker's last position with its age", async () => {
+  const { worker } = world;
+  await worker.update('user', worker.user, { trackingEnabled: true });
+  await world.addTask({ status: 'inProgress' });
+  const at = new Date(Date.now() - 10 * 60_000).toISOString();
+  await worker.http.post('/pings', { userId: worker.id, ...SITE, at });
+  await launchAs(world.dispatcher);
+  await openTab('Map');
+  const source = () => screen.getByTestId('map-source-workers');
+  await waitFor(() => expect(source().props.data.features).toHaveLength(1));
+  const { features } = source().props.data;
+  fireEvent.press(source(), {
+    nativeEvent: { features, lngLat: [SITE.lng, SITE.lat] },
+    stopPropagation() {},
+  });
+  const card = within(await screen.findByTestId('map-card'));
+  expect(card.getByText('Wes Turner')).toBeTruthy();
+  expect(card.getByText(/^Seen 10/)).toBeTruthy();
 });

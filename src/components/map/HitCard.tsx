@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { STATUS_LABELS, canEditObjects, objectName } from '../../../domain';
+import { useNow } from '../../hooks/useNow';
 import { OBJECT_DELETED } from '../../hooks/useObjectName';
 import { useEngine, useMe, useRecord } from '../../hooks/workspace';
 import type { Hit } from '../../services/map/scene';
 import { valueText } from '../../services/valueText';
 import { colors, radius, shadows, sizes, space } from '../../theme';
+import { formatAge } from '../../utils/dates';
 import { Button, IconButton, InfoRow, Text } from '../ui';
 
 interface Props {
@@ -16,6 +18,7 @@ interface Props {
 
 /** The card of whatever was tapped on the map. */
 export function HitCard(props: Props) {
+  if (props.hit.kind === 'position') return <WorkerCard {...props} />;
   return props.hit.kind === 'object' ? <ObjectCard {...props} /> : <PinCard {...props} />;
 }
 
@@ -46,6 +49,18 @@ function ObjectCard({ hit, onClose }: Props) {
           onPress={() => navigation.navigate('ObjectEditor', { objectId: object.id })}
         />
       )}
+    </Frame>
+  );
+}
+
+function WorkerCard({ hit, onClose }: Props) {
+  const position = useRecord('position', hit.id);
+  const person = useRecord('user', hit.id);
+  const now = useNow();
+  if (!position || !person) return null;
+  return (
+    <Frame title={person.name} caption="Last known position" onClose={onClose}>
+      <Text tone="muted">Seen {formatAge(Date.parse(position.at), now)}</Text>
     </Frame>
   );
 }

@@ -12,6 +12,7 @@ import {
   viewOf,
   viewOfObjects,
   viewOfWork,
+  workerSource,
   type Hit,
   type Viewpoint,
 } from '../../services/map/scene';
@@ -60,6 +61,12 @@ export function TaskMap({ tasks, focus }: Props) {
   const outline = chosen && !chosen.deleted ? chosen.geometry : null;
   const taskPins = useMemo(() => taskSource(tasks), [tasks]);
   const mediaPins = useMemo(() => mediaSource(media), [media]);
+  const people = useList('user');
+  const positions = useRecords((records) => records.all('position'));
+  const workerPins = useMemo(() => {
+    const ids = new Set(people.map(({ id }) => id));
+    return workerSource(positions.filter(({ userId }) => ids.has(userId)));
+  }, [people, positions]);
   const sources = useMemo(
     () =>
       [
@@ -68,8 +75,9 @@ export function TaskMap({ tasks, focus }: Props) {
         markSource('me', position && pointAt(position), colors.text, 7),
         taskPins,
         mediaPins,
+        workerPins,
       ].filter(({ id }) => !hidden.includes(id)),
-    [layerSources, outline, position, taskPins, mediaPins, hidden],
+    [layerSources, outline, position, taskPins, mediaPins, workerPins, hidden],
   );
 
   const show = (id: string, shown: boolean) =>

@@ -9,11 +9,12 @@ import {
   type LayerObject,
   type Media,
   type Task,
+  type WorkerPosition,
 } from '../../../domain';
 import { colors, statusColors } from '../../theme';
 
 export interface Hit {
-  kind: 'task' | 'media' | 'object';
+  kind: 'task' | 'media' | 'object' | 'position';
   id: string;
 }
 
@@ -87,6 +88,11 @@ export function mediaSource(media: readonly Media[]): MapSource {
     return place ? feature(pointAt(place), { id: item.id }) : [];
   });
   return { id: 'media', kind: 'media', data: collection(pins), color: colors.amber, radius: 6 };
+}
+
+export function workerSource(positions: readonly WorkerPosition[]): MapSource {
+  const pins = positions.map((position) => feature(pointAt(position), { id: position.id }));
+  return { id: 'workers', kind: 'position', data: collection(pins), color: colors.primaryDark, radius: 8 };
 }
 
 export function markSource(id: string, geometry: Geometry | null, color: string, radius: number): MapSource {
