@@ -1,8 +1,6 @@
 import { objectName } from '../../domain';
 import { useRecord } from './workspace';
 
-export const OBJECT_DELETED = 'Object deleted';
-
 /** What an object is called, or null once it or its layer is gone. */
 export function useObjectName(objectId: string | null): string | null {
   const object = useRecord('object', objectId);

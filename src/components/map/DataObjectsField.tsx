@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LIMITS, type AttributeDef } from '../../../domain';
-import { OBJECT_DELETED, useObjectName } from '../../hooks/useObjectName';
+import { MESSAGES, LIMITS, type AttributeDef } from '../../../domain';
+import { useObjectName } from '../../hooks/useObjectName';
 import { useEngine, useRecord } from '../../hooks/workspace';
 import { valueText } from '../../services/valueText';
 import { space } from '../../theme';
@@ -75,7 +75,7 @@ function ObjectRow({
     <View style={styles.row}>
       <View style={styles.main}>
         {name === null ? (
-          <Text tone="muted">{OBJECT_DELETED}</Text>
+          <Text tone="muted">{MESSAGES.objectDeleted}</Text>
         ) : (
           <MenuRow
             icon="map-marker-outline"

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { STATUS_LABELS, canEditObjects, objectName } from '../../../domain';
+import { MESSAGES, STATUS_LABELS, canEditObjects, objectName } from '../../../domain';
 import { useNow } from '../../hooks/useNow';
-import { OBJECT_DELETED } from '../../hooks/useObjectName';
 import { useEngine, useMe, useRecord } from '../../hooks/workspace';
 import type { Hit } from '../../services/map/scene';
 import { valueText } from '../../services/valueText';
@@ -29,7 +28,7 @@ function ObjectCard({ hit, onClose }: Props) {
   const object = useRecord('object', hit.id);
   const layer = useRecord('layer', object?.layerId);
   if (!object || object.deleted || !layer || layer.deleted)
-    return <Frame title={OBJECT_DELETED} onClose={onClose} />;
+    return <Frame title={MESSAGES.objectDeleted} onClose={onClose} />;
   return (
     <Frame title={objectName(object, layer)} caption={layer.name} onClose={onClose}>
       <ScrollView>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
+import { MESSAGES } from '../../../domain';
 import type { LayerObject } from '../../../domain';
-import { OBJECT_DELETED, useObjectName } from '../../hooks/useObjectName';
+import { useObjectName } from '../../hooks/useObjectName';
 import { useList } from '../../hooks/workspace';
 import { SelectBox, type FieldProps } from '../ui';
 import { ObjectPicker } from './ObjectPicker';
@@ -18,7 +19,7 @@ export function ObjectField({ objectId, onChange, ...field }: Props) {
     <>
       <SelectBox
         {...field}
-        text={objectId && (name ?? OBJECT_DELETED)}
+        text={objectId && (name ?? MESSAGES.objectDeleted)}
         placeholder="Choose an object"
         onPress={() => setOpen(true)}
         onClear={() => onChange(null)}

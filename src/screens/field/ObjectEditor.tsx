@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import {
+  MESSAGES,
   canAdminister,
   canEditObjects,
   centreOf,
@@ -14,7 +15,6 @@ import { ValueInput } from '../../components/fields/ValueInput';
 import { LocationField } from '../../components/map/LocationField';
 import { Button, Callout, EmptyState, Page, Text, confirm, toast } from '../../components/ui';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { OBJECT_DELETED } from '../../hooks/useObjectName';
 import { useEngine, useMe, useRecord } from '../../hooks/workspace';
 import { useParams } from '../../navigation/params';
 import { messageOf } from '../../services/api';
@@ -27,7 +27,11 @@ export function ObjectEditor() {
   const layer = useRecord('layer', object?.layerId ?? layerId);
   if (!layer || layer.deleted || object?.deleted || (objectId && !object))
     return (
-      <EmptyState icon="map-marker-off-outline" title={OBJECT_DELETED} hint="Go back and choose another." />
+      <EmptyState
+        icon="map-marker-off-outline"
+        title={MESSAGES.objectDeleted}
+        hint="Go back and choose another."
+      />
     );
   return <ObjectForm key={objectId} layer={layer} object={object} />;
 }
@@ -87,7 +91,7 @@ function ObjectForm({ layer, object }: { layer: Layer; object?: LayerObject }) {
     } catch (error) {
       return setFailure(messageOf(error));
     }
-    toast({ title: OBJECT_DELETED });
+    toast({ title: MESSAGES.objectDeleted });
     leave();
   }
 
