@@ -10,7 +10,7 @@ import { LOOPBACK } from '../client';
 import { PASSWORD } from '../crew';
 import { testWorld } from '../testWorld';
 
-configure({ asyncUtilTimeout: 60_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 let airplaneMode = false;
 const overNetwork = axios.getAdapter('http');
@@ -55,6 +55,8 @@ export function phoneWorld(options) {
   afterEach(kill);
   const world = testWorld(options);
   beforeEach(async () => {
+    // A real server answers when it likes, so React redraws by itself here, as on a phone, and not only in `act`.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     Constants.expoConfig.extra.apiUrl = world.server.url;
     await AsyncStorage.clear();
     SecureStore.values.clear();
