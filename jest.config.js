@@ -28,7 +28,7 @@ const deviceStandIns = fs
 
 const common = {
   resolver: '<rootDir>/tests/support/resolver.js',
-  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/bench/node_modules/'],
 };
 
 const phone = (platform) => ({
@@ -42,6 +42,7 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 240_000,
+  globalSetup: '<rootDir>/tests/support/buildServer.js',
   projects: [
     {
       ...common,
