@@ -1,23 +1,41 @@
 import { serial } from '../sync/flow';
-import { erasePings, setTrackedUser } from './pings';
-import { startUpdates, stopUpdates } from './updates';
+import { allowsTracking } from './access';
+import { sendPings } from './pings';
+import { changePlan, eraseTrail, queueDue, readPlan, type Plan } from './trail';
+import { onFixes, readAccess, startUpdates, stopUpdates } from './updates';
 
 export { sendPings } from './pings';
-export { PERMISSION_HELP, askPermission } from './updates';
 
 const inTurn = serial();
+/** Whether this process has started the updates since they last stopped. */
+let started = false;
 
-/** Tracks this user, or nobody. Rejects with a message to show. */
-export const track = (userId: string | undefined): Promise<void> =>
+async function stop(): Promise<void> {
+  started = false;
+  await stopUpdates();
+}
+
+// At module scope: the system may start the app for a position alone, with no screen.
+onFixes(async (fixes) => {
+  try {
+    if (await queueDue(fixes)) await sendPings();
+  } finally {
+    await inTurn(async () => void ((await readPlan()) ?? (await stop())));
+  }
+});
+
+/** Follows the plan as far as the device allows, or stops without one. `restart` also revives updates that the system ended. */
+export const track = (plan: Plan | undefined, restart = false): Promise<void> =>
   inTurn(async () => {
-    if (!userId) await stopUpdates();
-    await setTrackedUser(userId);
-    if (userId) await startUpdates();
+    const allowed = plan && allowsTracking(await readAccess()) ? plan : undefined;
+    if (!allowed) await stop();
+    await changePlan(() => allowed);
+    if (allowed && (restart || !started)) started = await startUpdates();
   });
 
 export const wipeTracking = (): Promise<void> =>
   inTurn(async () => {
-    await erasePings();
-    // If the system refuses, the task finds nobody tracked and stops itself.
-    await stopUpdates().catch(() => undefined);
+    await eraseTrail();
+    // If the system refuses, the next position finds nobody tracked and stops the updates.
+    await stop().catch(() => undefined);
   });

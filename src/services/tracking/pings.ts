@@ -1,80 +1,53 @@
-import { z } from 'zod';
-import { Refusal, isPingDue, type Fix, type LocationPing } from '../../../domain';
+import { LIMITS, Refusal, pingReplySchema, type LocationPing, type PingReply } from '../../../domain';
 import { createApi } from '../api';
 import { serverUrl } from '../device/serverUrl';
-import { deviceStorage } from '../device/storage';
 import { tokenVault } from '../device/token';
-import { serial } from '../sync/flow';
-import { parseStored } from '../sync/storage';
+import { coalesced } from '../sync/flow';
+import { changePlan, dequeue, readPlan, readQueue, type Plan } from './trail';
 
-const KEY = 'pings';
-/** Past this the oldest go: dispatchers need the newest. */
-const MOST_QUEUED = 2_000;
+// Together under the 15 s that Android gives a background job. A backlog takes several runs.
+const RUN_MS = 5_000;
+const TIMEOUT_MS = 8_000;
+const PINGS_PER_RUN = 50;
 
-/** All in storage, since the system may start the background task in a fresh process. */
-interface Trail {
-  /** Who is being tracked, if anyone. */
-  userId?: string;
-  last?: Fix;
-  queue: LocationPing[];
+const STOPS_TRACKING = ['blocked', 'unauthorized', 'no_access'];
+const NEVER_ACCEPTED = ['forbidden', 'invalid'];
+
+function afterReply(plan: Plan, { trackingEnabled, endedTaskIds }: PingReply): Plan | undefined {
+  const taskIds = plan.taskIds.filter((id) => !endedTaskIds.includes(id));
+  return taskIds.length === 0 || (plan.confirmed && !trackingEnabled) ? undefined : { ...plan, taskIds };
 }
 
-const inTurn = serial();
-let sending: Promise<void> | undefined;
-
-async function read(): Promise<Trail> {
-  const [text] = await deviceStorage.getMany([KEY]);
-  return parseStored<Trail>(text) ?? { queue: [] };
-}
-
-/** `edit` returns nothing to leave storage alone. */
-const change = (edit: (trail: Trail) => Trail | undefined) =>
-  inTurn(async () => {
-    const next = edit(await read());
-    if (next) await deviceStorage.set(KEY, JSON.stringify(next));
-  });
-
-export const setTrackedUser = (userId: string | undefined): Promise<void> =>
-  change((trail) => (trail.userId === userId ? undefined : { userId, queue: trail.queue }));
-
-export const erasePings = (): Promise<void> => inTurn(() => deviceStorage.remove([KEY]));
-
-async function drain(): Promise<void> {
+async function sendNewest(): Promise<void> {
   // Newest first, so that the map is right as soon as there is signal.
-  for (let ping; (ping = (await inTurn(read)).queue.at(-1));) {
-    const token = await tokenVault.read();
-    if (!token) return;
+  const pings = (await readQueue()).slice(-PINGS_PER_RUN).reverse();
+  const token = pings.length > 0 && (await tokenVault.read());
+  if (!token) return;
+  const api = createApi({ baseUrl: serverUrl(), token });
+  const taskIds = (await readPlan())?.taskIds.slice(0, LIMITS.idsPerRequest) ?? [];
+  const started = Date.now();
+  const answered: LocationPing[] = [];
+  let edit: ((plan: Plan) => Plan | undefined) | undefined;
+
+  for (const ping of pings) {
     try {
-      const request = { method: 'POST', url: '/pings', data: ping };
-      await createApi({ baseUrl: serverUrl(), token }).call(z.object({}), request);
+      const request = { method: 'POST', url: '/pings', data: { ...ping, taskIds }, timeout: TIMEOUT_MS };
+      const reply = await api.call(pingReplySchema, request);
+      edit = (plan) => afterReply(plan, reply);
     } catch (error) {
-      if (!(error instanceof Refusal)) return;
-      if (['blocked', 'unauthorized', 'no_access'].includes(error.code)) return setTrackedUser(undefined);
-      if (error.code !== 'forbidden' && error.code !== 'invalid') return;
+      const code = error instanceof Refusal ? error.code : '';
+      if (STOPS_TRACKING.includes(code)) edit = () => undefined;
+      if (!NEVER_ACCEPTED.includes(code)) break;
     }
-    const { at } = ping;
-    await change((trail) => {
-      const queue = trail.queue.filter((queued) => queued.at !== at);
-      return queue.length < trail.queue.length ? { ...trail, queue } : undefined;
-    });
+    answered.push(ping);
+    if (Date.now() - started > RUN_MS) break;
   }
+
+  // A late reply to an earlier sign-in says nothing of this one.
+  if ((await tokenVault.read()) !== token) return;
+  if (edit) await changePlan((plan) => plan && edit(plan));
+  if (answered.length > 0) await dequeue(answered);
 }
 
-/** Never rejects: what cannot go now stays queued. */
-export const sendPings = (): Promise<void> =>
-  (sending ??= drain()
-    .catch(() => undefined)
-    .finally(() => (sending = undefined)));
-
-/** Queues and sends the fixes that are due. Resolves with whether anyone is still tracked. */
-export async function recordFixes(fixes: Fix[]): Promise<boolean> {
-  for (const fix of fixes) {
-    await change(({ userId, last, queue }) =>
-      userId && isPingDue(last, fix)
-        ? { userId, last: fix, queue: [...queue, { ...fix, userId }].slice(-MOST_QUEUED) }
-        : undefined,
-    );
-  }
-  await sendPings();
-  return Boolean((await inTurn(read)).userId);
-}
+/** Sends queued pings, and ends the plan if the server says it is over. What cannot go now stays queued. */
+export const sendPings = coalesced(() => sendNewest().catch(() => undefined));
