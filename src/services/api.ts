@@ -50,9 +50,9 @@ export function createApi({ baseUrl, token, onRefusal, defaults }: ApiOptions): 
     baseURL: baseUrl,
     allowAbsoluteUrls: false,
     timeout: TIMEOUT_MS,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
     ...defaults,
   });
+  if (token) http.defaults.headers.common.Authorization = `Bearer ${token}`;
   http.interceptors.response.use(undefined, (error: unknown) => {
     const failure = closed ? noSignal() : failureOf(error);
     if (failure instanceof Refusal) onRefusal?.(failure);

@@ -18,11 +18,9 @@ export function syncRoutes(backend: Backend): Router {
     })
     .post('/outbox', jsonBody, async (request, response) => {
       const caller = await callerOf(backend, request);
-      const { status, body } = await receiveItem(
-        backend,
-        caller,
-        parseOrRefuse(outboxItemSchema, request.body),
-      );
+      const item = parseOrRefuse(outboxItemSchema, request.body);
+      const minimal = request.headers.prefer === 'return=minimal';
+      const { status, body } = await receiveItem(backend, caller, item, { minimal });
       sendJson(response, body, status);
     })
     .post('/outbox/audit', jsonBody, async (request, response) => {

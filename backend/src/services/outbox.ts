@@ -43,16 +43,23 @@ export function perform(edit: Edit, operation: Operation): Promise<EntityRecord 
   }
 }
 
-const answerFor = (outcome: EntityRecord | Refusal): Answer =>
-  outcome instanceof Refusal
-    ? { status: ERROR_STATUS[outcome.code], body: JSON.stringify(outcome.body) }
-    : { status: 200, body: JSON.stringify({ record: outcome }) };
+function answerFor(outcome: EntityRecord | Refusal, minimal: boolean): Answer {
+  if (outcome instanceof Refusal) {
+    return { status: ERROR_STATUS[outcome.code], body: JSON.stringify(outcome.body) };
+  }
+  const record = minimal ? { id: outcome.id, version: outcome.version } : outcome;
+  return { status: 200, body: JSON.stringify({ record }) };
+}
 
-/** Applies an item at most once: its answer is committed with its write, and replayed on a resend. */
+/**
+ * Applies an item at most once: its answer is committed with its write, and replayed on a resend.
+ * With `minimal`, a success names only the new version, for a device that will pull the record anyway.
+ */
 export async function receiveItem(
   { db }: Backend,
   { user, deviceId }: Caller,
   item: OutboxItem,
+  { minimal = false } = {},
 ): Promise<Answer> {
   const once = (decide: (writer: Writer) => Promise<EntityRecord | Refusal> | Refusal) =>
     write(db, async (writer) => {
@@ -63,7 +70,7 @@ export async function receiveItem(
         .where('item_id', '=', item.id)
         .executeTakeFirst();
       if (receipt) return receipt;
-      const answer = answerFor(await decide(writer));
+      const answer = answerFor(await decide(writer), minimal);
       await writer.db
         .insertInto('receipts')
         .values({ user_id: user.id, item_id: item.id, ...answer })
