@@ -63,6 +63,7 @@ module.exports = defineConfig([
       'expo/no-env-var-destructuring': 'off',
     },
   },
+  { files: ['public/*.js'], languageOptions: { globals: globals.serviceworker } },
   {
     files: ['tests/**'],
     languageOptions: { globals: globals.jest },

@@ -1,9 +1,11 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { Logger } from 'pino';
 import { createApp } from './app';
 import { beginEpoch } from './db/installation';
 import type { Backend } from './services/backend';
+import { keepPruningPings } from './services/pings';
 
 // A video over a weak signal may take any time, so only silence ends a request. The keep-alive
 // outlasts the 60 seconds for which proxies commonly reuse a connection.
@@ -24,13 +26,28 @@ export interface ListenOptions {
   wrap?: (app: RequestListener) => RequestListener;
 }
 
+/** Refusals are logged at `info`, the rest at `debug`. The query is left out: it can hold a media grant. */
+const logRequests =
+  (log: Logger): RequestListener =>
+  ({ method, url = '' }, response) => {
+    const began = performance.now();
+    response.on('finish', () => {
+      const status = response.statusCode;
+      const entry = { method, path: url.split('?')[0], status, ms: Math.round(performance.now() - began) };
+      log[status >= 400 ? 'info' : 'debug'](entry, 'request');
+    });
+  };
+
 export async function listen(
   backend: Backend,
   { host, port, wrap = (app) => app }: ListenOptions,
 ): Promise<RunningServer> {
   await beginEpoch(backend.db);
-  const server = createServer(TIMEOUTS, wrap(createApp(backend))).setTimeout(SILENCE_MS);
+  const server = createServer(TIMEOUTS, logRequests(backend.log))
+    .on('request', wrap(createApp(backend)))
+    .setTimeout(SILENCE_MS);
   await once(server.listen(port, host), 'listening');
+  const stopPruning = await keepPruningPings(backend);
   return {
     port: (server.address() as AddressInfo).port,
     async close(graceMs = 0) {
@@ -41,6 +58,7 @@ export async function listen(
       await closed;
       clearInterval(sweep);
       clearTimeout(cutOff);
+      await stopPruning();
     },
   };
 }

@@ -38,3 +38,11 @@ export function toolPath(packageName, command = packageName) {
 }
 
 export const runNode = (args, options) => run(process.execPath, args, options);
+
+/** npm is a batch file on Windows, which only a shell can start. */
+export const runNpm = (args, options) =>
+  run('npm', [...args, '--no-audit', '--no-fund', '--loglevel=warn'], {
+    chatter: true,
+    shell: process.platform === 'win32',
+    ...options,
+  });

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import { expoEnv, root, run, runNode, say, toolPath } from './run.mjs';
+import { expoEnv, root, runNode, runNpm, say, toolPath } from './run.mjs';
 
 const at = (...parts) => path.join(root, ...parts);
 const readJson = (file) => JSON.parse(fs.readFileSync(at(file), 'utf8'));
@@ -44,15 +44,7 @@ function isInstalled(folder) {
 export async function install(folder = '.') {
   if (isInstalled(folder)) return;
   say('Installing packages. The first time takes a few minutes.');
-  await run(
-    'npm',
-    ['ci', '--include=dev', '--no-audit', '--no-fund', '--foreground-scripts', '--loglevel=warn'],
-    {
-      cwd: at(folder),
-      chatter: true,
-      shell: process.platform === 'win32',
-    },
-  );
+  await runNpm(['ci', '--include=dev', '--foreground-scripts'], { cwd: at(folder) });
 }
 
 export function buildServer() {
@@ -68,7 +60,8 @@ export function buildServer() {
       platform: 'node',
       target: 'node20',
       format: 'cjs',
-      packages: 'external',
+      // An installed package has only these; anything else that the server imports is bundled.
+      external: Object.keys(readJson('package.json').dependencies),
       banner: { js: '#!/usr/bin/env node' },
     }).catch(() => process.exit(1)); // esbuild has printed the errors.
     fs.chmodSync(at('dist/cli.js'), 0o755);

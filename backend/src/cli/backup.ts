@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import { databaseFile, ensureWritable, mediaFolder, notInitialized } from './dataFolder';
+import { databaseFile, ensureWritable, hasDatabase, mediaFolder, notInitialized } from './dataFolder';
 import { Failure, codeOf } from './failure';
 import type { DataOptions } from './options';
 
@@ -24,7 +24,7 @@ export function backup({ data, databaseUrl, to }: DataOptions & { to: string }):
   if (databaseUrl) {
     throw new Failure(`This command copies SQLite only. Run pg_dump, then copy ${mediaFolder(data)}.`);
   }
-  if (!fs.existsSync(databaseFile(data))) throw notInitialized(path.resolve(data));
+  if (!hasDatabase(data)) throw notInitialized(path.resolve(data));
   const target = path.resolve(to);
   if ((target + path.sep).startsWith(path.resolve(data) + path.sep)) {
     throw new Failure('Choose a backup folder outside the data folder.');

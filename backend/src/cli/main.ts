@@ -5,7 +5,8 @@ import { init, link } from './accounts';
 import { backup } from './backup';
 import { demo } from './demo/run';
 import { explain } from './failure';
-import { ADDRESS, APP, DATA, MAP, NETWORK, PORT, WEB, required } from './options';
+import { ADDRESS, APP, DATA, LOG, MAP, NETWORK, PORT, WEB, required } from './options';
+import { resetDevices } from './resetDevices';
 import { serve } from './serve';
 
 const program = new Command('field-survey')
@@ -38,7 +39,7 @@ const COMMANDS = [
   {
     name: 'serve',
     does: 'Serve the API and the web app',
-    options: [...DATA, ...ADDRESS, ...NETWORK, web, ...MAP, ...APP],
+    options: [...DATA, ...ADDRESS, ...NETWORK, web, ...MAP, ...APP, LOG],
     run: serve,
   },
   {
@@ -52,6 +53,12 @@ const COMMANDS = [
     does: 'Copy a SQLite installation, running or not, with its media',
     options: [...DATA, required('--to <dir>', 'a new or empty folder for the copy', 'BACKUP_TO')],
     run: backup,
+  },
+  {
+    name: 'reset-devices',
+    does: 'Make every device download its data again, after a restore. Nobody is signed out or loses work',
+    options: DATA,
+    run: resetDevices,
   },
 ];
 

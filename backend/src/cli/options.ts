@@ -6,6 +6,7 @@ import type { Settings } from '../services/backend';
 export interface DataOptions {
   data: string;
   databaseUrl?: string;
+  logLevel?: string;
 }
 
 export interface AddressOptions {
@@ -61,6 +62,14 @@ export const PORT = option('--port <port>', 'the port of the server', 'PORT')
 export const WEB = option('--web-root <dir>', 'the web build to serve', 'WEB_ROOT').argParser((dir) =>
   path.resolve(dir),
 );
+
+export const LOG = option(
+  '--log-level <level>',
+  'the least level to log; debug adds every request',
+  'LOG_LEVEL',
+)
+  .choices(['debug', 'info', 'warn', 'error'])
+  .default('info');
 
 export const DATA = [
   required('--data <dir>', 'the folder for the database and media', 'DATA'),

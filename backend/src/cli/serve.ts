@@ -37,11 +37,10 @@ export async function serveUntilStopped(
   address: Address,
   announce: (url: string) => Promise<void> | void,
 ): Promise<void> {
+  const { log } = backend;
   const { webRoot } = backend.settings;
   if (webRoot && !fs.existsSync(path.join(webRoot, 'index.html'))) {
-    console.error(
-      `There is no web build in ${webRoot}, so only the API is served. "npm run build" makes one.`,
-    );
+    log.warn({ webRoot }, 'no web build here, so only the API is served; "npm run build" makes one');
     backend = { ...backend, settings: { ...backend.settings, webRoot: undefined } };
   }
   const { host, port } = address;
@@ -51,8 +50,9 @@ export async function serveUntilStopped(
   // The handlers stay, because npm passes on a Ctrl+C that the terminal has already sent.
   const stopped = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   try {
+    log.info({ host, port: server.port }, 'listening');
     await announce(`http://${isIPv6(host) ? `[${host}]` : host}:${server.port}`);
-    await stopped;
+    log.info({ signal: await stopped }, 'stopping');
   } finally {
     await server.close(SHUTDOWN_GRACE_MS);
   }

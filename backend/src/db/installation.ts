@@ -21,13 +21,22 @@ export async function readSecret(db: Db): Promise<Buffer> {
 
 /**
  * Called at every start. A database restored by any means forks its history here,
- * so a cursor from the lost branch is recognised without the operator doing anything.
+ * so a cursor from the lost branch is recognised without the operator doing anything. Other cursors
+ * stay valid, and running processes read the epoch with each request, so a start disturbs none of them.
  */
 export function beginEpoch(db: Db): Promise<void> {
   return db.transaction().execute(async (transaction) => {
     const { epoch, seq } = await lockHead(transaction);
     await transaction.insertInto('epochs').values({ id: epoch, last_seq: seq }).execute();
     await transaction.updateTable('installation').set({ epoch: newEpochId() }).execute();
+  });
+}
+
+/** Voids every cursor, for a database that went back in time while servers kept running. */
+export function forgetEpochs(db: Db): Promise<void> {
+  return db.transaction().execute(async (transaction) => {
+    await transaction.updateTable('installation').set({ epoch: newEpochId() }).execute();
+    await transaction.deleteFrom('epochs').execute();
   });
 }
 

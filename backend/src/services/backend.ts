@@ -31,7 +31,9 @@ export interface Backend {
 }
 
 export async function openBackend(settings: Settings, log: Logger): Promise<Backend> {
-  const db = await openDatabase(settings.database, (err) => log.error({ err }, 'database connection lost'));
+  const db = await openDatabase(settings.database, (reason) =>
+    log.error({ reason }, 'database connection lost'),
+  );
   return { db, settings, signingKey: createSecretKey(await readSecret(db)), log };
 }
 
