@@ -9,7 +9,7 @@ export function happeningsOf(task: Task, changes: ChangesOf['task']): Happening[
   const { status, rejectReason, assigneeId, mediaIds: _named, ...rest } = changes;
   const happenings: Happening[] = [];
 
-  const edits = editsOf(rest);
+  const edits = editsOf(status === 'rejected' ? rest : { ...rest, rejectReason });
   if (edits.length > 0) {
     const read = readerOf(task);
     const previous = valuesByPath(edits.map(({ path }) => ({ path, value: read(path) })));

@@ -135,8 +135,8 @@ export async function updateTask(
   if (lost.length > 0) happenings.push({ type: 'conflict', details: { values: valuesByPath(lost) } });
   await addEvents(edit, next, happenings);
 
-  if (lost.length === 0) return next;
   // A former assignee sees the task as it stood when it left them, not what others did since.
   const record = !dispatches && departure ? departure.record : next;
+  if (lost.length === 0) return record;
   return new Refusal('conflict', MESSAGES.taskChanged, { record, fields: lost.map(({ path }) => path) });
 }
