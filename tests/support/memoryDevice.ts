@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
 import { z } from 'zod';
+import { Refusal } from '../../domain';
 import { createApi } from '../../src/services/api';
 import { SyncEngine } from '../../src/services/sync';
 import { LOOPBACK } from './client';
@@ -50,6 +52,7 @@ export function manualClock() {
 /** Uploads from a map of name to bytes, as the phone does from its media folder. */
 export const memoryMedia = (api, files) => ({
   async upload({ id, taskId, type, takenAt, lat, lng, accuracyM, localUri, contentType }) {
+    if (!files.has(localUri)) throw new Refusal('not_found', 'The file is no longer on this device.');
     const data = new FormData();
     for (const [name, value] of Object.entries({
       id,
@@ -68,9 +71,33 @@ export const memoryMedia = (api, files) => ({
   release: async (localUri) => void files.delete(localUri),
 });
 
+/** A small JPEG. Bytes after its end make each one different. */
+const JPEG = sharp({ create: { width: 8, height: 8, channels: 3, background: 'green' } })
+  .jpeg()
+  .toBuffer();
+export const photoBytes = async (id) => Buffer.concat([await JPEG, Buffer.from(id)]);
+
+/** Keeps a photo's file and queues it, as the camera does. Resolves with its id. */
+export async function addPhoto({ files, writes, clock }, taskId, { id = randomUUID(), ...extra } = {}) {
+  const [localUri, bytes] = [`${id}.jpg`, await photoBytes(id)];
+  files.set(localUri, bytes);
+  const where = { lat: 47.3769, lng: 8.5417, accuracyM: 8, mocked: null };
+  const file = { type: 'photo', localUri, contentType: 'image/jpeg', bytes: bytes.length };
+  await writes.addMedia({
+    id,
+    taskId,
+    takenAt: new Date(clock.now()).toISOString(),
+    ...where,
+    ...file,
+    ...extra,
+  });
+  return id;
+}
+
 /** The real engine for one of the crew. Pass an earlier device's `storage` and `files` to restart it. */
 export async function openDevice(server, { user, token }, options = {}) {
   const { storage = memoryStorage(), files = new Map(), clock = manualClock(), peers, defaults } = options;
+  const { newId = randomUUID } = options;
   const refusals = [];
   const onRefusal = (refusal) => refusals.push(refusal.code);
   const api = createApi({ baseUrl: server.url, token, onRefusal, defaults: { ...LOOPBACK, ...defaults } });
@@ -81,7 +108,7 @@ export async function openDevice(server, { user, token }, options = {}) {
     clock,
     peers,
     media: memoryMedia(api, files),
-    newId: randomUUID,
+    newId,
   });
   await engine.open();
   return { engine, storage, files, clock, refusals, records: engine.records, writes: engine.writes };

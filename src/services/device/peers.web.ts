@@ -1,33 +1,25 @@
 import type { Peers } from '../sync';
+import { fencedStorage } from './storage.web';
 
 export function connectPeers(): Peers | undefined {
   const channel = new BroadcastChannel('field-survey-outbox');
   const closing = new AbortController();
-  const closed = new Promise<void>((resolve) => closing.signal.addEventListener('abort', () => resolve()));
-  // Plain HTTP has no locks. The server still applies an item once, and no tab stores the cache.
+  const { signal } = closing;
+  // Plain HTTP has no locks. Two tabs may then send one item at once, and the server applies it once.
   const locks = navigator.locks as LockManager | undefined;
-  const whileOpen = { signal: closing.signal };
-  const unlessClosed = (error: unknown) => {
-    if (!closing.signal.aborted) throw error;
-  };
 
   return {
-    announce: (key) => closing.signal.aborted || channel.postMessage(key),
+    announce: (key) => signal.aborted || channel.postMessage(key),
     onAnnounce: (listener) =>
       channel.addEventListener('message', ({ data }: MessageEvent<string>) => listener(data)),
     async whileSending(work) {
-      await (locks ? locks.request('send', whileOpen, work).catch(unlessClosed) : work());
+      if (!locks) return work();
+      await locks.request('send', { signal }, work).catch((error: unknown) => {
+        if (!signal.aborted) throw error;
+      });
     },
-    claimCache: (onGranted) =>
-      new Promise((resolve) => {
-        if (!locks) return resolve(false);
-        void locks.request('cache', { ifAvailable: true }, (lock) => {
-          resolve(lock !== null);
-          if (lock) return closed;
-          const hold = () => (onGranted(), closed);
-          return locks.request('cache', whileOpen, hold).catch(unlessClosed);
-        });
-      }),
+    inUse: () => document.hasFocus(),
+    fenced: fencedStorage,
     close() {
       closing.abort();
       channel.close();

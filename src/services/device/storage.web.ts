@@ -1,4 +1,4 @@
-import { createStore, delMany, getMany, keys, set } from 'idb-keyval';
+import { createStore, delMany, getMany, keys, promisifyRequest, set } from 'idb-keyval';
 import type { KeyValueStore } from '../sync';
 
 // IndexedDB, because AsyncStorage's web version stops at 5 MB.
@@ -11,3 +11,18 @@ export const deviceStorage: KeyValueStore = {
   set: (key, value) => set(key, value, store),
   remove: (names) => delMany([...names], store),
 };
+
+/** Writes only while `guard` holds `expected`. One transaction checks and writes, so no tab comes between. */
+export function fencedStorage(guard: string, expected: string): KeyValueStore {
+  const ifHeld = (write: (values: IDBObjectStore) => void) =>
+    store('readwrite', (values) => {
+      const reading = values.get(guard);
+      reading.onsuccess = () => reading.result === expected && write(values);
+      return promisifyRequest<void>(values.transaction);
+    });
+  return {
+    ...deviceStorage,
+    set: (key, value) => ifHeld((values) => values.put(value, key)),
+    remove: (names) => ifHeld((values) => names.forEach((name) => values.delete(name))),
+  };
+}

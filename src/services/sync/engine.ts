@@ -1,15 +1,15 @@
 import { KINDS, LANES } from '../../../domain';
 import { Cache } from './cache';
 import type { Context, EnginePorts, SyncStatus } from './context';
-import { countUploads, isWaiting } from './entries';
+import { countUploads } from './entries';
 import { Signal } from './flow';
 import { Journal } from './journal';
+import { CacheLease } from './lease';
 import { Outbox } from './outbox';
 import { Overlay } from './overlay';
 import { Puller } from './puller';
 import { Pusher } from './pusher';
 import type { Records } from './records';
-import { CACHE_PREFIX } from './shelf';
 import { closable } from './storage';
 import { Writes } from './writes';
 
@@ -25,14 +25,16 @@ export class SyncEngine {
   /** The cache with the outbox applied on top. */
   readonly records: Records;
   readonly writes: Writes;
+  /** This sign-in's storage, which refuses writes after `stop`. */
+  readonly storage: ReturnType<typeof closable>;
   /** The status or a record changed. */
   readonly changed = new Signal();
   /** An outbox item got its final answer. */
-  readonly answered: Pusher['answered'];
+  readonly answered: Outbox['answered'];
   readonly assigned: Puller['assigned'];
 
   private readonly context: Context;
-  private readonly storage: ReturnType<typeof closable>;
+  private readonly lease: CacheLease | undefined;
   private readonly pusher: Pusher;
   private readonly puller: Puller;
   private readonly journal: Journal;
@@ -56,7 +58,8 @@ export class SyncEngine {
       nextRetryAt: null,
     };
     const storage = (this.storage = closable(ports.storage));
-    const cache = new Cache(storage);
+    this.lease = ports.peers && new CacheLease(storage, ports.peers, ports.newId());
+    const cache = new Cache(this.lease?.storage ?? storage);
     const outbox = new Outbox(storage, ports.peers);
     const overlay = new Overlay(cache, outbox, () => cache.mark.user ?? user);
     const context: Context = (this.context = {
@@ -73,35 +76,24 @@ export class SyncEngine {
     this.writes = new Writes(context);
     this.journal = new Journal(context, this.writes.inTurn);
     this.pusher = new Pusher(context);
-    this.puller = new Puller(context, this.journal, () => this.loading);
-    this.answered = this.pusher.answered;
+    this.puller = new Puller(context, this.journal, () => this.beforePull());
+    this.answered = outbox.answered;
     this.assigned = this.puller.assigned;
 
     outbox.changed.listen(() =>
-      this.report({ entries: outbox.entries, pending: countUploads(outbox.entries.filter(isWaiting)) }),
+      this.report({ entries: outbox.entries, pending: countUploads(outbox.waiting) }),
     );
     for (const signal of [this.writes.queued, this.journal.requeued])
       signal.listen(() => void this.pusher.run());
-    for (const signal of [this.pusher.answered, this.pusher.failed]) signal.listen(() => this.pullSoon());
+    for (const signal of [outbox.answered, this.pusher.failed]) signal.listen(() => this.pullSoon());
     this.puller.reconnected.listen(() => void this.pusher.run(true));
   }
 
   /** Resolves once the outbox and the newest tasks are loaded; the rest follows. It sends nothing. */
   async open(): Promise<void> {
     const { storage, cache, outbox, overlay, peers } = this.context;
-    peers?.onAnnounce(
-      (key) =>
-        void outbox.reload([key]).then(
-          () => this.pullSoon(),
-          () => undefined,
-        ),
-    );
-    this.puller.storesCache =
-      (await peers?.claimCache(() => {
-        cache.takeOverStorage();
-        this.puller.storesCache = true;
-      })) ?? true;
-
+    peers?.onAnnounce((key) => this.followPeers(outbox.reload([key])));
+    await this.lease?.take();
     await cache.loadMark();
     overlay.settle();
     const keys = await storage.keys();
@@ -150,11 +142,7 @@ export class SyncEngine {
     };
     const { peers, storage, outbox } = this.context;
     // A tab may have closed between storing an item and announcing it.
-    if (peers)
-      void storage
-        .keys()
-        .then((keys) => outbox.load(keys))
-        .catch(() => undefined);
+    if (peers) this.followPeers(storage.keys().then((keys) => outbox.load(keys)));
     poll();
   }
 
@@ -175,15 +163,15 @@ export class SyncEngine {
   /** After this resolves, the engine writes nothing more. */
   async stop(): Promise<void> {
     this.stopped = true;
-    this.pusher.stop();
+    this.pusher.endWait();
     for (const cancel of this.timers.values()) cancel();
     this.context.api.close();
-    await this.storage.close();
+    await Promise.all([this.storage.close(), this.lease?.storage.close()]);
     this.context.peers?.close();
   }
 
   private async loadCache(keys: readonly string[], tasksLoaded: () => void): Promise<void> {
-    const { cache, clock, storage } = this.context;
+    const { cache, clock } = this.context;
     for await (const kind of cache.loadRecords(keys)) {
       if (this.stopped) break;
       if (KINDS[kind].lane === LANES.setup) continue;
@@ -192,13 +180,27 @@ export class SyncEngine {
       // Lets the screen draw between batches.
       await clock.breathe();
     }
-    if (!this.puller.storesCache) {
-      // The storing tab may have moved records to a new chunk while this one was reading.
-      const chunks = (all: readonly string[]) => all.filter((key) => key.startsWith(CACHE_PREFIX)).length;
-      if (chunks(await storage.keys().catch(() => [])) !== chunks(keys)) cache.distrust();
-    }
+    // Another tab took over, and may have rewritten the cache while this one was reading it.
+    if (this.lease && !(await this.lease.isHeld())) cache.distrust();
     this.report({ loaded: 'all', syncedAt: cache.mark.syncedAt });
     tasksLoaded();
+  }
+
+  /** The cache changes hands only between pulls, so that no flush is written in part. */
+  private async beforePull(): Promise<void> {
+    await this.loading;
+    if (!this.lease) return;
+    const claim = await this.lease.renew();
+    if (claim === 'taken') this.context.cache.takeOverStorage();
+    this.puller.storesCache = claim !== 'none';
+  }
+
+  private followPeers(reading: Promise<unknown>): void {
+    // What could not be read now is read again when this tab next comes to the front.
+    reading.then(
+      () => this.pusher.follow(),
+      () => undefined,
+    );
   }
 
   private pull(): Promise<boolean> {

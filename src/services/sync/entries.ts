@@ -25,8 +25,9 @@ export interface Entry {
   attempts: number;
   /** The last failure, in plain words. */
   problem?: string;
-  answeredAt?: number;
-  /** The record as the server confirmed it. */
+  /** The version that a confirmed edit led to. */
+  version?: number;
+  /** After a conflict, the record as it stood. */
   record?: EntityRecord;
   lostFields?: string[];
   remoteUrl?: string;
@@ -46,6 +47,9 @@ export function targetOf({ item }: Entry): { kind: Entity | 'media'; id: string 
 }
 
 export const isWaiting = (entry: Entry): boolean => entry.state === 'waiting';
+
+/** Queue order. Two browser tabs can pick the same number, so the key breaks a tie. */
+export const byOrder = (a: Entry, b: Entry): number => a.order - b.order || (a.key < b.key ? -1 : 1);
 
 /** Work that did not go through as it was made, which stays readable until it is dismissed. */
 export const isNotice = (entry: Entry): boolean => entry.state !== 'waiting' && entry.state !== 'sent';

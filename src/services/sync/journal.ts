@@ -9,11 +9,21 @@ import {
 import type { Context } from './context';
 import { captureOf, isNotice, isOnlyHere, operationOf, type Entry } from './entries';
 import { Signal, type serial } from './flow';
+import { orNotSaved } from './writes';
 
-/** How much confirmed work a device remembers, to outlast a restore from a recent backup. */
-export const KEEP = { ms: 7 * 24 * 60 * 60_000, items: 1_000, mediaBytes: 300 * 1024 * 1024 };
+/** How much confirmed work a device remembers, to outlast a restore. Not by age: the clock may jump. */
+export const KEEP = { items: 1_000, mediaBytes: 300 * 1024 * 1024 };
 
 const LOST = 'The server was restored from a backup and no longer has this.';
+
+const withoutAnswer = ({ format, key, order, item, subject }: Entry) => ({
+  format,
+  key,
+  order,
+  item,
+  subject,
+  attempts: 0,
+});
 
 /** What happens to outbox items after their answer. */
 export class Journal {
@@ -28,30 +38,20 @@ export class Journal {
   /** Puts a refused or lost item at the end of the queue. */
   retry(key: string): Promise<void> {
     return this.inTurn(async () => {
-      const { outbox, cache } = this.context;
-      const entry = outbox.get(key);
-      if (!entry || !isNotice(entry) || !isOnlyHere(entry)) return;
-      const order = outbox.nextOrder(cache.mark.settled);
-      const { format, subject } = entry;
-      await outbox.save({
-        format,
-        key,
-        subject,
-        order,
-        item: this.renewed(entry),
-        state: 'waiting',
-        attempts: 0,
-      });
-      this.requeued.emit();
+      const entry = this.context.outbox.get(key);
+      if (entry && isNotice(entry) && isOnlyHere(entry))
+        await orNotSaved(this.requeue(entry, this.renewed(entry)));
     });
   }
 
   /** Forgets a notice, and a failed upload's file with it. */
-  async dismiss(key: string): Promise<void> {
-    const entry = this.context.outbox.get(key);
-    if (!entry || !isNotice(entry)) return;
-    if (isOnlyHere(entry)) await this.forget([entry]);
-    else await this.context.outbox.save({ ...entry, state: 'sent' });
+  dismiss(key: string): Promise<void> {
+    return this.inTurn(async () => {
+      const { outbox } = this.context;
+      const entry = outbox.get(key);
+      if (!entry || !isNotice(entry)) return;
+      await orNotSaved(isOnlyHere(entry) ? this.forget([entry]) : outbox.save({ ...entry, state: 'sent' }));
+    });
   }
 
   /** Finds confirmed work that the server no longer has. Media goes again by itself, since it cannot conflict. */
@@ -65,38 +65,43 @@ export class Journal {
         (await api.call(auditReplySchema, { method: 'POST', url: '/outbox/audit', data })).missing,
       );
       for (const entry of batch.filter(({ item }) => missing.has(item.id))) {
-        await outbox.save({
-          ...entry,
-          state: 'lost',
-          problem: LOST,
-          record: undefined,
-          remoteUrl: undefined,
-        });
-        if (captureOf(entry)) await this.retry(entry.key);
+        await this.inTurn(() =>
+          captureOf(entry)
+            ? this.requeue(entry, entry.item)
+            : outbox.save({ ...withoutAnswer(entry), state: 'lost', problem: LOST }),
+        );
       }
     }
   }
 
   async prune(): Promise<void> {
-    const { outbox, cache, clock } = this.context;
+    const { outbox, cache } = this.context;
+    await this.inTurn(() => outbox.saveLate());
     const settled = outbox.entries.filter(
       ({ state, order }) => state === 'sent' && order <= cache.mark.settled,
     );
     let mediaBytes = 0;
-    const expired = settled.reverse().filter((entry, newer) => {
+    const surplus = settled.reverse().filter((entry, newer) => {
       const bytes = captureOf(entry)?.bytes ?? 0;
       mediaBytes += bytes;
-      const old = clock.now() - (entry.answeredAt ?? 0) > KEEP.ms;
-      return old || newer >= KEEP.items || (bytes > 0 && mediaBytes > KEEP.mediaBytes);
+      return newer >= KEEP.items || (bytes > 0 && mediaBytes > KEEP.mediaBytes);
     });
     // The server holds all of it, so a failure here only delays the clean-up.
-    if (expired.length > 0) await this.forget(expired).catch(() => undefined);
+    if (surplus.length > 0) await this.forget(surplus).catch(() => undefined);
   }
 
+  private async requeue(entry: Entry, item: OutboxItem): Promise<void> {
+    const { outbox, cache } = this.context;
+    const order = outbox.nextOrder(cache.mark.settled);
+    await outbox.save({ ...withoutAnswer(entry), order, item, state: 'waiting' });
+    this.requeued.emit();
+  }
+
+  /** Files first, so that a kill leaves none that nothing names. */
   private async forget(entries: Entry[]): Promise<void> {
-    await this.context.outbox.remove(entries);
     for (const capture of entries.map(captureOf))
       if (capture) await this.context.media.release(capture.localUri);
+    await this.context.outbox.remove(entries);
   }
 
   /** An edit goes again as a new item, since the server replays the old one's answer. */

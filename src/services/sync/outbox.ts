@@ -1,19 +1,26 @@
-import { isWaiting, type Entry } from './entries';
+import { byOrder, isWaiting, type Entry } from './entries';
 import { Signal } from './flow';
 import { STORAGE_FORMAT, type KeyValueStore, type Peers } from './ports';
 import { parseStored } from './storage';
 
 const PREFIX = 'outbox:';
 
+const isEntry = (stored: Entry | undefined): stored is Entry =>
+  stored?.format === STORAGE_FORMAT && typeof stored.item?.kind === 'string' && !!stored.item.payload;
+
 /** The durable queue: one storage key an item, so no write can damage another. */
 export class Outbox {
   /** Tells of the entries that changed or went. */
   readonly changed = new Signal<Entry[]>();
+  /** A waiting item got its final answer, in this browser tab or another. */
+  readonly answered = new Signal<Entry>();
   /** Oldest first. A new array after each change. */
   entries: readonly Entry[] = [];
+  waiting: readonly Entry[] = [];
   /** Stored items that are damaged or of a newer format. They are left as they are. */
   unreadable = 0;
   private readonly byKey = new Map<string, Entry>();
+  private readonly unsaved = new Set<Entry>();
   private lastOrder = 0;
 
   constructor(
@@ -26,7 +33,7 @@ export class Outbox {
   }
 
   head(): Entry | undefined {
-    return this.entries.find(isWaiting);
+    return this.waiting[0];
   }
 
   /** The order up to which every item has its answer. */
@@ -52,7 +59,7 @@ export class Outbox {
     let unreadable = 0;
     keys.forEach((key, index) => {
       const entry = parseStored<Entry>(texts[index]);
-      if (texts[index] != null && entry?.format !== STORAGE_FORMAT) unreadable++;
+      if (texts[index] != null && !isEntry(entry)) unreadable++;
       // What this tab wrote during the read is newer than what was read.
       else if (held[index] === this.byKey.get(key) && !this.knowsAnswer(entry)) changes.set(key, entry);
     });
@@ -69,7 +76,18 @@ export class Outbox {
 
   /** Takes effect even with storage full: after a restart the item is sent again and gets the same answer. */
   async saveOutcome(entry: Entry): Promise<void> {
-    await this.save(entry).catch(() => this.apply(new Map([[entry.key, entry]])));
+    await this.save(entry).catch(() => {
+      this.unsaved.add(entry);
+      this.apply(new Map([[entry.key, entry]]));
+    });
+  }
+
+  /** Stores the outcomes for which there was no room. */
+  async saveLate(): Promise<void> {
+    for (const entry of [...this.unsaved]) {
+      this.unsaved.delete(entry);
+      if (this.byKey.get(entry.key) === entry && !isWaiting(entry)) await this.saveOutcome(entry);
+    }
   }
 
   async remove(entries: Entry[]): Promise<void> {
@@ -86,15 +104,23 @@ export class Outbox {
 
   private apply(changes: Map<string, Entry | undefined>): void {
     const touched: Entry[] = [];
+    const answered: Entry[] = [];
+    const entries = [...this.entries];
     for (const [key, entry] of changes) {
-      const either = entry ?? this.byKey.get(key);
-      if (either) touched.push(either);
-      if (entry) this.byKey.set(key, entry);
-      else this.byKey.delete(key);
-      this.lastOrder = Math.max(this.lastOrder, entry?.order ?? 0);
+      const before = this.byKey.get(key);
+      if (before) entries.splice(entries.lastIndexOf(before), 1);
+      if (entry) {
+        entries.push(entry);
+        this.byKey.set(key, entry);
+        this.lastOrder = Math.max(this.lastOrder, entry.order);
+        if (before && isWaiting(before) && !isWaiting(entry)) answered.push(entry);
+      } else this.byKey.delete(key);
+      if (entry ?? before) touched.push((entry ?? before)!);
     }
     if (touched.length === 0) return;
-    this.entries = [...this.byKey.values()].sort((a, b) => a.order - b.order || (a.key < b.key ? -1 : 1));
+    this.entries = entries.sort(byOrder);
+    this.waiting = entries.filter(isWaiting);
     this.changed.emit(touched);
+    for (const entry of answered) this.answered.emit(entry);
   }
 }

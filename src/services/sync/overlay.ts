@@ -10,16 +10,15 @@ import {
   type User,
 } from '../../../domain';
 import type { Cache } from './cache';
-import { captureOf, isWaiting, operationOf, targetOf, type Entry } from './entries';
+import { byOrder, captureOf, isWaiting, operationOf, targetOf, type Entry } from './entries';
 import type { Outbox } from './outbox';
 import { RecordIndex } from './records';
 
 function withEdit(record: EntityRecord | undefined, entry: Entry, user: User): EntityRecord | undefined {
-  const operation = operationOf(entry);
-  if (!operation || !isWaiting(entry)) {
-    // A confirmed record stands in until a pull brings it, or something newer.
-    return entry.record && entry.record.version > (record?.version ?? 0) ? entry.record : record;
-  }
+  // An answer stands in until a pull brings its version, or a newer one.
+  if (!isWaiting(entry) && (entry.version ?? 0) <= (record?.version ?? 0)) return record;
+  if (entry.record) return entry.record;
+  const operation = operationOf(entry)!;
   const at = entry.item.createdAt;
   if (operation.action === 'create')
     return record ?? recordFromDraft(operation.entity, operation.payload, { user, at });
@@ -31,7 +30,7 @@ function withEdit(record: EntityRecord | undefined, entry: Entry, user: User): E
 /** Keeps `records` equal to the cache with the outbox applied on top, one changed record at a time. */
 export class Overlay {
   readonly records = new RecordIndex();
-  private entriesById = new Map<string, Entry[]>();
+  private readonly entriesById = new Map<string, Entry[]>();
   private uploadingKey: string | undefined;
   private settled = 0;
 
@@ -64,15 +63,23 @@ export class Overlay {
   }
 
   private reindex(touched: readonly Entry[]): void {
-    this.entriesById = new Map();
-    for (const entry of this.outbox.entries) {
-      const shapes = isWaiting(entry) || captureOf(entry) || (entry.record && entry.order > this.settled);
-      if (!shapes) continue;
-      const { id } = targetOf(entry);
-      this.entriesById.set(id, [...this.entriesFor(id), entry]);
+    const targets = new Map<string, { kind: Kind; keys: Set<string> }>();
+    for (const entry of touched) {
+      const { kind, id } = targetOf(entry);
+      if (!targets.has(id))
+        targets.set(id, { kind, keys: new Set(this.entriesFor(id).map(({ key }) => key)) });
+      targets.get(id)!.keys.add(entry.key);
     }
-    for (const { kind, id } of touched.map(targetOf)) this.refresh(kind, id);
+    for (const [id, { kind, keys }] of targets) {
+      const entries = [...keys].flatMap((key) => this.outbox.get(key) ?? []).filter(this.shapes);
+      if (entries.length > 0) this.entriesById.set(id, entries.sort(byOrder));
+      else this.entriesById.delete(id);
+      this.refresh(kind, id);
+    }
   }
+
+  private readonly shapes = (entry: Entry): boolean =>
+    isWaiting(entry) || !!captureOf(entry) || (entry.version !== undefined && entry.order > this.settled);
 
   private refresh(kind: Kind, id: string): void {
     const cached = this.cache.get(kind, id);

@@ -45,8 +45,10 @@ export interface Peers {
   onAnnounce(listener: (key: string) => void): void;
   /** Runs `work` while no other tab is sending. */
   whileSending(work: () => Promise<void>): Promise<void>;
-  /** Whether this tab is the one that stores the cache. If not, `onGranted` is called when it becomes so. */
-  claimCache(onGranted: () => void): Promise<boolean>;
+  /** Whether the person is working in this tab. */
+  inUse(): boolean;
+  /** The shared storage, where a write does nothing unless `key` holds `value` at that very moment. */
+  fenced(key: string, value: string): KeyValueStore;
   close(): void;
 }
 

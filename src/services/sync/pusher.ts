@@ -6,9 +6,9 @@ import { Signal, coalesced } from './flow';
 
 /** Sends the outbox in order, one item at a time. An item leaves the head only with a final answer. */
 export class Pusher {
-  readonly answered = new Signal<Entry>();
   readonly failed = new Signal();
-  private cancelWait: (() => void) | undefined;
+  /** The wait before the next try, and the state of the head that it is for. */
+  private wait: { head: Entry; cancel(): void } | undefined;
   private skipWait = false;
 
   constructor(private readonly context: Context) {}
@@ -19,74 +19,100 @@ export class Pusher {
     return this.drain();
   }
 
-  stop(): void {
-    this.cancelWait?.();
-    this.cancelWait = undefined;
+  /** Keeps to the schedule of another tab that is sending, so as to carry on if that one closes. */
+  follow(): void {
+    const head = this.context.outbox.head();
+    if (!head) this.endWait();
+    else if (head.key !== this.wait?.head.key || head.attempts !== this.wait.head.attempts)
+      this.waitFor(head);
+  }
+
+  endWait(): void {
+    if (!this.wait) return;
+    this.wait.cancel();
+    this.wait = undefined;
+    this.context.report({ nextRetryAt: null });
   }
 
   private readonly drain = coalesced(async () => {
-    const { outbox, peers, stopped, report } = this.context;
-    // Another tab may have sent the item that this one was waiting to retry.
-    if (this.cancelWait && (this.skipWait || !outbox.head()?.attempts)) {
-      this.stop();
-      report({ nextRetryAt: null });
-    }
+    const { outbox, peers } = this.context;
+    if (this.skipWait || !outbox.head()?.attempts) this.endWait();
     this.skipWait = false;
-    const sendAll = async () => {
-      for (let head; !this.cancelWait && !stopped() && (head = outbox.head());) {
-        if (peers) await outbox.reload([head.key]).catch(() => undefined);
-        const entry = outbox.get(head.key);
-        if (entry && isWaiting(entry)) await this.attempt(entry);
-      }
-    };
-    if (outbox.head() && !this.cancelWait) await (peers ? peers.whileSending(sendAll) : sendAll());
+    if (outbox.head() && !this.wait) await (peers ? peers.whileSending(this.sendAll) : this.sendAll());
   });
 
-  private async attempt(entry: Entry): Promise<void> {
-    const { outbox, overlay, clock, report, stopped } = this.context;
+  private readonly sendAll = async (): Promise<void> => {
+    const { outbox, peers, stopped } = this.context;
+    // Another tab tried and failed while this one waited for its turn.
+    if (this.wait?.head.attempts) return;
+    for (let head; !stopped() && (head = outbox.head());) {
+      if (peers) await outbox.reload([head.key]).catch(() => undefined);
+      const entry = outbox.head();
+      if (entry?.key !== head.key) continue;
+      if (entry.attempts > head.attempts) return this.waitFor(entry);
+      if (!(await this.attempt(entry))) return;
+    }
+  };
+
+  /** Resolves with whether the item got its final answer. */
+  private async attempt(entry: Entry): Promise<boolean> {
+    const { outbox, overlay, report, stopped } = this.context;
+    this.endWait();
     overlay.setUploading(entry);
     report({ sending: { key: entry.key, progress: 0 } });
     const outcome = await this.send(entry).catch((error: unknown) => this.outcomeOf(error));
-    if (stopped()) return;
+    if (stopped()) return false;
 
     const next: Entry = { ...entry, attempts: entry.attempts + 1, problem: undefined, ...outcome };
-    await outbox.saveOutcome(isWaiting(next) ? next : { ...next, answeredAt: clock.now() });
+    // Where tabs cannot take turns, another may have stored the answer meanwhile.
+    const current = outbox.get(entry.key);
+    const open = current?.order === entry.order && isWaiting(current);
+    if (open) await outbox.saveOutcome(next);
     overlay.setUploading(undefined);
     report({ sending: null });
-    if (isWaiting(next)) this.waitAfter(next.attempts);
-    else this.answered.emit(next);
+    if (!open || !isWaiting(next)) {
+      this.endWait();
+      return true;
+    }
+    this.waitFor(next);
+    this.failed.emit();
+    return false;
   }
 
   private async send(entry: Entry): Promise<Partial<Entry>> {
     const { api, media, report } = this.context;
     const capture = captureOf(entry);
-    const reply = capture
-      ? await media.upload(capture, (progress) => {
-          if (this.context.status().sending?.key === entry.key)
-            report({ sending: { key: entry.key, progress } });
-        })
-      : await api.call(outboxReplySchema, { method: 'POST', url: '/outbox', data: entry.item });
-    return { state: 'sent', ...reply };
+    if (capture) {
+      const { remoteUrl } = await media.upload(capture, (progress) => {
+        if (this.context.status().sending?.key === entry.key)
+          report({ sending: { key: entry.key, progress } });
+      });
+      return { state: 'sent', remoteUrl };
+    }
+    const { record } = await api.call(outboxReplySchema, {
+      method: 'POST',
+      url: '/outbox',
+      data: entry.item,
+      // The device knows what it sent, and the next pull brings the rest.
+      headers: { Prefer: 'return=minimal' },
+    });
+    return { state: 'sent', version: record.version };
   }
 
   private outcomeOf(error: unknown): Partial<Entry> {
     const problem = messageOf(error);
     if (!isFinalAnswer(error)) return { problem };
     if (error.code !== 'conflict') return { state: 'refused', problem };
-    return {
-      state: 'overridden',
-      problem,
-      record: error.conflict?.record,
-      lostFields: error.conflict?.fields,
-    };
+    const { record, fields } = error.conflict ?? {};
+    return { state: 'overridden', problem, record, version: record?.version, lostFields: fields };
   }
 
-  private waitAfter(attempts: number): void {
+  private waitFor(head: Entry): void {
     const { clock, report, stopped } = this.context;
     if (stopped()) return;
-    const delay = retryDelayMs(attempts);
-    this.cancelWait = clock.after(delay, () => void this.run(true));
-    report({ nextRetryAt: clock.now() + delay });
-    this.failed.emit();
+    this.wait?.cancel();
+    const delay = retryDelayMs(Math.max(1, head.attempts));
+    this.wait = { head, cancel: clock.after(delay, () => void this.run(true)) };
+    report({ nextRetryAt: head.attempts > 0 ? clock.now() + delay : null });
   }
 }

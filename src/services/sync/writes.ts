@@ -33,6 +33,11 @@ export class NotSaved extends Error {
   }
 }
 
+export const orNotSaved = (write: Promise<void>): Promise<void> =>
+  write.catch((cause: unknown) => {
+    throw new NotSaved(cause);
+  });
+
 /**
  * Every change that a person makes. Each resolves once it is on disk, and rejects with a `Refusal` or
  * `NotSaved` having changed nothing. They run in turn, so the second of a double tap finds nothing to do.
@@ -134,16 +139,14 @@ export class Writes {
     id = this.context.newId(),
   ): Promise<void> {
     const { outbox, cache, clock } = this.context;
-    if (JSON.stringify(payload).length > LIMITS.recordBytes) {
+    if (new TextEncoder().encode(JSON.stringify(payload)).length > LIMITS.recordBytes) {
       throw new Refusal('too_large', `One change can hold at most ${LIMITS.recordBytes / 1000} kB.`);
     }
     const item = { id, kind, payload, createdAt: new Date(clock.now()).toISOString() };
     const order = outbox.nextOrder(cache.mark.settled);
-    await outbox
-      .save({ format: STORAGE_FORMAT, key: id, order, item, subject, state: 'waiting', attempts: 0 })
-      .catch((cause: unknown) => {
-        throw new NotSaved(cause);
-      });
+    await orNotSaved(
+      outbox.save({ format: STORAGE_FORMAT, key: id, order, item, subject, state: 'waiting', attempts: 0 }),
+    );
     this.queued.emit();
   }
 }
