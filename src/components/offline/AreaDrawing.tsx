@@ -1,0 +1,93 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isActive, type Bbox, type LatLng, type Layer } from '../../../domain';
+import { useLayerSources } from '../../hooks/useLayerObjects';
+import { useOwnPosition } from '../../hooks/useOwnPosition';
+import { useList, useRecords } from '../../hooks/workspace';
+import { markSource, taskSource, viewOf, viewOfObjects, viewOfWork } from '../../services/map/scene';
+import {
+  bboxOf,
+  cornersOf,
+  cornersOfView,
+  outlinesOf,
+  pointsAt,
+  withTap,
+} from '../../services/offline/rectangle';
+import { colors, shadows, sizes, space } from '../../theme';
+import { LocateButton } from '../map/LocateButton';
+import { MapCanvas } from '../map/MapCanvas';
+import { Button } from '../ui';
+
+interface Props {
+  layers: readonly Layer[];
+  corners: readonly LatLng[];
+  onChange: (corners: readonly LatLng[]) => void;
+}
+
+/** The map on which a rectangle is drawn. It opens on the user's work. */
+export function AreaDrawing({ layers, corners, onChange }: Props) {
+  const tasks = useList('task');
+  const objects = useRecords((records) => records.all('object'));
+  const { locate } = useOwnPosition();
+  const [view, setView] = useState(
+    () => viewOfWork(tasks.filter(isActive), []) ?? viewOfObjects(objects, layers),
+  );
+  const [visible] = useState<Bbox | null>(null);
+
+  const layerSources = useLayerSources(layers);
+  const pins = useMemo(() => taskSource(tasks.filter(isActive)), [tasks]);
+  const sources = useMemo(() => {
+    const bbox = bboxOf(corners);
+    return [
+      ...layerSources,
+      pins,
+      markSource('area', bbox && outlinesOf([bbox]), colors.info, 6),
+      markSource('corners', pointsAt(bbox ? cornersOf(bbox) : corners), colors.info, 7),
+    ];
+  }, [layerSources, pins, corners]);
+
+  return (
+    <>
+      <MapCanvas
+        sources={sources}
+        view={view}
+        onPress={(_hit, place) => onChange(withTap(corners, place))}
+      />
+      <View style={styles.tools}>
+        {corners.length > 0 ? (
+          <Button
+            compact
+            label="Clear"
+            icon="close"
+            variant="secondary"
+            style={shadows.floating}
+            onPress={() => onChange([])}
+          />
+        ) : (
+          <Button
+            compact
+            label="Use this view"
+            icon="crop-free"
+            variant="secondary"
+            style={shadows.floating}
+            disabled={!visible}
+            onPress={() => visible && onChange(cornersOfView(visible))}
+          />
+        )}
+        <LocateButton locate={locate} onFound={(place) => setView(viewOf(place))} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    position: 'absolute',
+    top: space.md,
+    left: space.md,
+    maxWidth: sizes.dialog,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+});

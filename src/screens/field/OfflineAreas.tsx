@@ -1,0 +1,73 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LIMITS, type Bbox } from '../../../domain';
+import { MapCanvas } from '../../components/map/MapCanvas';
+import { AreaCard } from '../../components/offline/AreaCard';
+import { MapAndPanel } from '../../components/offline/MapAndPanel';
+import { Button, EmptyState, Loading, Page, ProgressBar, Text } from '../../components/ui';
+import { useOfflineAreas } from '../../hooks/useOfflineAreas';
+import { markSource } from '../../services/map/scene';
+import type { Area } from '../../services/offline/areas';
+import { outlinesOf } from '../../services/offline/rectangle';
+import { totalBytes } from '../../services/offline/size';
+import { colors, space } from '../../theme';
+import { formatBytes } from '../../utils/format';
+
+const ignoreTap = () => undefined;
+
+function AreaMap({ bbox }: { bbox: Bbox }) {
+  const view = useMemo(() => ({ bounds: bbox }), [bbox]);
+  const sources = useMemo(() => [markSource('area', outlinesOf([bbox]), colors.info, 6)], [bbox]);
+  return <MapCanvas sources={sources} view={view} onPress={ignoreTap} />;
+}
+
+export function OfflineAreas() {
+  const navigation = useNavigation<NavigationProp<{ NewOfflineArea: undefined }>>();
+  const { areas, progress, failure, retry } = useOfflineAreas();
+  const [shownId, setShownId] = useState<Area['id'] | null>(null);
+
+  if (failure) {
+    const action = { label: 'Try again', onPress: retry };
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        title="Offline areas could not be read."
+        hint={failure}
+        action={action}
+      />
+    );
+  }
+  if (!areas) return <Loading />;
+
+  const add = (
+    <Button grow icon="plus" label="New area" onPress={() => navigation.navigate('NewOfflineArea')} />
+  );
+  const shown = areas.find(({ id }) => id === shownId) ?? areas[0];
+  if (!shown) {
+    return (
+      <Page actions={add} scroll={false}>
+        <EmptyState
+          icon="map-outline"
+          title="No offline areas yet."
+          hint="Download the map of a place before you go there, and it shows with no signal."
+        />
+      </Page>
+    );
+  }
+
+  const used = totalBytes(areas);
+  return (
+    <MapAndPanel map={<AreaMap bbox={shown.bbox} />} mapShare={0.5} actions={add}>
+      <View style={styles.usage}>
+        <Text variant="label">{`${formatBytes(used)} of ${formatBytes(LIMITS.offlineBytes)} used`}</Text>
+        <ProgressBar value={used / LIMITS.offlineBytes} label="Space used by offline areas" />
+      </View>
+      {areas.map((area) => (
+        <AreaCard key={area.id} area={area} progress={progress[area.id]} onShow={() => setShownId(area.id)} />
+      ))}
+    </MapAndPanel>
+  );
+}
+
+const styles = StyleSheet.create({ usage: { gap: space.sm } });
