@@ -1,9 +1,11 @@
 import type { ServerResponse } from 'node:http';
-import express, { Router } from 'express';
+import path from 'node:path';
+import express, { Router, type RequestHandler } from 'express';
 import type { Backend } from '../services/backend';
+import { HASHED_NAME, brotliOf, serviceWorkerOf } from '../services/webBuild';
 
-/** Expo puts a content hash in the names of bundles and assets, so such a file never changes. */
-const HASHED_NAME = /[-.][0-9a-f]{32}(@[\d.]+x)?\.\w+$/;
+/** Scripts, styles and fonts. The pattern lets no path climb out of the build. */
+const COMPRESSIBLE = /^(\/[\w@-][\w@.-]*)+\.(js|css|ttf)$/;
 
 function setHeaders(response: ServerResponse, file: string): void {
   response.setHeader(
@@ -12,12 +14,29 @@ function setHeaders(response: ServerResponse, file: string): void {
   );
 }
 
+const precompressed =
+  (webRoot: string): RequestHandler =>
+  async (request, response, next) => {
+    const name = request.path;
+    if (!COMPRESSIBLE.test(name) || !HASHED_NAME.test(name) || !request.acceptsEncodings('br')) return next();
+    const body = await brotliOf(path.join(webRoot, name)).catch(() => null);
+    if (!body) return next();
+    setHeaders(response, name);
+    response.type(path.extname(name)).vary('Accept-Encoding').set('Content-Encoding', 'br').send(body);
+  };
+
 /** The web build. Any page address gets the app, which routes itself. */
 export function webRoutes({ settings: { webRoot } }: Backend): Router {
   const router = Router();
   if (!webRoot) return router;
-  return router.use(express.static(webRoot, { setHeaders })).get('/{*page}', (request, response, next) => {
-    if (request.headers.accept?.includes('text/html')) response.sendFile('index.html', { root: webRoot });
-    else next();
-  });
+  return router
+    .get('/sw.js', async (_request, response) => {
+      response.type('js').send(await serviceWorkerOf(webRoot));
+    })
+    .get('/{*file}', precompressed(webRoot))
+    .use(express.static(webRoot, { setHeaders }))
+    .get('/{*page}', (request, response, next) => {
+      if (request.headers.accept?.includes('text/html')) response.sendFile('index.html', { root: webRoot });
+      else next();
+    });
 }
