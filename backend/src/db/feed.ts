@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { LANES } from '../../../domain';
 import type { Db, RecordTable } from './schema';
 
@@ -24,36 +25,29 @@ export interface LaneResult {
   reached: number;
 }
 
-/** The next changes in one lane that fit the budget; the last row may overshoot its bytes. */
-export async function readLane(
-  db: Db,
-  { orgId, workerId }: FeedScope,
-  request: LaneRequest,
-): Promise<LaneResult> {
-  let query = db.selectFrom('records').where('lane', '=', request.lane).where('seq', '>', request.after);
-  if (workerId && (request.lane === LANES.tasks || request.lane === LANES.activity)) {
-    query = query.where('audience', '=', workerId);
-  } else if (orgId) {
-    query = query.where('org_id', '=', orgId);
-  }
+function visibleIn(lane: number, { orgId, workerId }: FeedScope) {
+  if (workerId && (lane === LANES.tasks || lane === LANES.activity)) return sql`and audience = ${workerId}`;
+  return orgId ? sql`and org_id = ${orgId}` : sql``;
+}
+
+/**
+ * The next changes in one lane that fit the budget; the last row may overshoot its bytes.
+ * Written as SQL, since every poll runs it and the query builder costs more than the query.
+ */
+export async function readLane(db: Db, scope: FeedScope, request: LaneRequest): Promise<LaneResult> {
+  const { lane, after, upTo } = request;
+  const changesUpTo = (seq: number) =>
+    sql`from records where lane = ${lane} ${visibleIn(lane, scope)} and seq > ${after} and seq <= ${seq} order by seq`;
 
   // Sizes first: a page of large polygons must not be loaded only to be cut.
-  const sizes = await query
-    .select(['seq', 'bytes'])
-    .where('seq', '<=', request.upTo)
-    .orderBy('seq')
-    .limit(request.rows)
-    .execute();
+  const { rows: sizes } = await sql<Pick<RecordTable, 'seq' | 'bytes'>>`
+    select seq, bytes ${changesUpTo(upTo)} limit ${request.rows}`.execute(db);
   let [taken, bytes] = [0, 0];
   while (taken < sizes.length && bytes < request.bytes) bytes += sizes[taken++]!.bytes;
   const last = sizes[taken - 1];
-  if (!last) return { rows: [], bytes, reached: request.upTo };
+  if (!last) return { rows: [], bytes, reached: upTo };
 
-  const rows = await query
-    .select(['kind', 'id', 'ended', 'body'])
-    .where('seq', '<=', last.seq)
-    .orderBy('seq')
-    .execute();
+  const { rows } = await sql<FeedRow>`select kind, id, ended, body ${changesUpTo(last.seq)}`.execute(db);
   const drained = taken === sizes.length && taken < request.rows;
-  return { rows, bytes, reached: drained ? request.upTo : last.seq };
+  return { rows, bytes, reached: drained ? upTo : last.seq };
 }

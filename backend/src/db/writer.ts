@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { LIMITS, Refusal, isClosed, isDeleted, parentIdOf, type Task } from '../../../domain';
 import { lockHead } from './installation';
 import { laneOf, type Meta, type StoredKind, type StoredOf } from './records';
@@ -13,7 +14,9 @@ export interface Placement {
 }
 
 const ROWS_PER_INSERT = 500;
-const UPDATED_COLUMNS = ['seq', 'audience', 'ended', 'bytes', 'meta', 'body'] as const;
+const REPLACE_ROW = Object.fromEntries(
+  ['seq', 'audience', 'ended', 'bytes', 'meta', 'body'].map((name) => [name, sql.raw(`excluded.${name}`)]),
+);
 
 /** Changes records inside one transaction, numbering each change for `/sync`. */
 export class Writer {
@@ -37,13 +40,7 @@ export class Writer {
         .values(
           entries.slice(start, start + ROWS_PER_INSERT).map((entry) => this.row(kind, entry.record, entry)),
         )
-        .onConflict((conflict) =>
-          conflict
-            .columns(['kind', 'id'])
-            .doUpdateSet((row) =>
-              Object.fromEntries(UPDATED_COLUMNS.map((name) => [name, row.ref(`excluded.${name}`)])),
-            ),
-        )
+        .onConflict((conflict) => conflict.columns(['kind', 'id']).doUpdateSet(REPLACE_ROW))
         .execute();
     }
   }

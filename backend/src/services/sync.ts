@@ -6,7 +6,7 @@ import type { Backend } from './backend';
 import { LANE_COUNT, formatCursor, readCursor } from './cursor';
 import type { Caller } from './tokens';
 
-const PAGE = { rows: 5_000, bytes: 1_500_000 };
+export const PAGE = { rows: 5_000, bytes: 1_500_000 };
 const SYNC_TIME_PRECISION_MS = 60_000;
 
 function scopeOf(user: User): FeedScope {

@@ -1,7 +1,6 @@
 import {
   KINDS,
   KIND_NAMES,
-  parentIdOf,
   type AnyRecord,
   type Kind,
   type RecordOf,
@@ -10,11 +9,12 @@ import {
 } from '../../../domain';
 import { Signal } from './flow';
 import { STORAGE_FORMAT, type KeyValueStore } from './ports';
+import type { Records } from './records';
 import { CACHE_PREFIX, Shelf } from './shelf';
 import { parseStored } from './storage';
 
 const MARK_KEY = `${CACHE_PREFIX}mark`;
-const CHUNKS_PER_READ = 8;
+const CHUNKS_PER_READ = 16;
 
 /** Where the cache stands. Stored only after the records that it speaks for. */
 export interface Mark {
@@ -100,7 +100,8 @@ export class Cache {
     this.mustReplace = true;
   }
 
-  apply(page: SyncPage, end: Pick<Mark, 'settled' | 'syncedAt'>): void {
+  /** `shown` finds a removed task's media and history without a pass over all of them. */
+  apply(page: SyncPage, end: Pick<Mark, 'settled' | 'syncedAt'>, shown: Records): void {
     const changed = new Map(KIND_NAMES.map((kind) => [kind, [] as string[]]));
     const put = (kind: Kind, record: AnyRecord) => {
       this.shelves[kind].put(record);
@@ -121,15 +122,12 @@ export class Cache {
     }
     for (const kind of KIND_NAMES) for (const record of page[KINDS[kind].list] ?? []) put(kind, record);
 
-    const goneTasks = new Set<string | null>();
     for (const { kind, id, record } of page.removed ?? []) {
       if (record) put(kind, record);
       else drop(kind, id);
-      if (kind === 'task') goneTasks.add(id);
-    }
-    for (const kind of goneTasks.size > 0 ? (['media', 'event'] as const) : []) {
-      for (const record of this.shelves[kind].all())
-        if (goneTasks.has(parentIdOf(kind, record))) drop(kind, record.id);
+      for (const childKind of kind === 'task' ? (['media', 'event'] as const) : []) {
+        for (const child of shown.childrenOf(childKind, id)) drop(childKind, child.id);
+      }
     }
 
     this.mark = {

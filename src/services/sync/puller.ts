@@ -76,7 +76,11 @@ export class Puller {
       }
     }
     const fresh = this.newlyAssigned(page);
-    cache.apply(page, { settled: Math.max(settled, cache.mark.settled), syncedAt: clock.now() });
+    cache.apply(
+      page,
+      { settled: Math.max(settled, cache.mark.settled), syncedAt: clock.now() },
+      overlay.records,
+    );
     overlay.settle();
     // The same object while nothing changed, so that a quiet poll redraws no screen.
     const { user } = this.context.status();

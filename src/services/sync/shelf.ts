@@ -4,8 +4,10 @@ import type { KeyValueStore } from './ports';
 export const CACHE_PREFIX = 'cache:';
 
 /** Chunks are filled to half their limit, so that records can grow without moving. In characters. */
-const CHUNK_FILL = 48_000;
+const CHUNK_FILL = 20_000;
 const CHUNK_LIMIT = 2 * CHUNK_FILL;
+/** No record is shorter than 100 characters, so a larger chunk is split without being measured first. */
+const MOST_THAT_FIT = CHUNK_LIMIT / 100;
 
 /** One kind's records, stored in bounded chunks: a change rewrites only the chunk that holds it. */
 export class Shelf {
@@ -79,23 +81,24 @@ export class Shelf {
   /** A chunk's text, after moving what exceeds its limit into new chunks. */
   private serialize(index: number): [index: number, text: string][] {
     const records = [...this.chunks[index]!.values()];
-    const jsons = records.map((record) => JSON.stringify(record));
-    const fits = jsons.reduce((sum, json) => sum + json.length, 0) <= CHUNK_LIMIT;
+    const whole = records.length <= MOST_THAT_FIT ? JSON.stringify(records) : undefined;
+    if (whole && whole.length <= CHUNK_LIMIT) return [[index, whole]];
 
     let part = { index, size: 0, jsons: [] as string[] };
     const parts = [part];
-    jsons.forEach((json, at) => {
-      if (!fits && part.size > 0 && part.size + json.length > CHUNK_FILL) {
+    for (const record of records) {
+      const json = JSON.stringify(record);
+      if (part.size > 0 && part.size + json.length > CHUNK_FILL) {
         parts.push((part = { index: this.chunks.length, size: 0, jsons: [] }));
         this.dirty.add(part.index);
       }
       if (part.index !== index) {
-        this.chunks[index]!.delete(records[at]!.id);
-        this.place(records[at]!, part.index);
+        this.chunks[index]!.delete(record.id);
+        this.place(record, part.index);
       }
       part.size += json.length;
       part.jsons.push(json);
-    });
+    }
     return parts.map((each) => [each.index, `[${each.jsons.join(',')}]`]);
   }
 }
