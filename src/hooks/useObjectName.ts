@@ -1,9 +1,9 @@
-import { objectName } from '../../domain';
-import { useRecord } from './workspace';
+import { objectText } from '../services/valueText';
+import { useRecords } from './workspace';
 
-/** What an object is called, or null once it or its layer is gone. */
-export function useObjectName(objectId: string | null): string | null {
-  const object = useRecord('object', objectId);
-  const layer = useRecord('layer', object?.layerId);
-  return object && !object.deleted && layer && !layer.deleted ? objectName(object, layer) : null;
+/** What to call an object, and whether it can be opened: it may be deleted, or not have arrived yet. */
+export function useObjectName(objectId: string | null): { name: string; exists: boolean } {
+  const name = useRecords((records) => (objectId ? objectText(objectId, records) : ''));
+  const exists = useRecords((records) => records.get('object', objectId)?.deleted === false);
+  return { name, exists };
 }

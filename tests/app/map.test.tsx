@@ -1,65 +1,107 @@
-import { cameraStops } from '@maplibre/maplibre-react-native';
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import * as Location from 'expo-location';
 import { statusColors } from '../../src/theme';
 import { SITE } from '../support/crew';
+import { addValves, near, pointAt, positionOf } from '../support/mapData';
+import { drawn, mapCard, mapRig, moveMap, tapMap } from '../support/native/map';
 import { launchAs, openTab, phoneWorld, press, type } from '../support/native/phone';
 
 const world = phoneWorld();
+const idsIn = (sourceId) => drawn(sourceId).map(({ properties }) => properties.id);
 
-async function jumpToValve(editableRoles) {
-  const schema = [{ key: 'name', label: 'Name', type: 'text' }];
-  const layer = await world.admin.create('layer', {
-    name: 'Valves',
-    geometryType: 'point',
-    schema,
-    editableRoles,
-  });
-  const geometry = { type: 'Point', coordinates: [8.6, 47.4] };
-  await world.admin.create('object', { layerId: layer.id, geometry, attributes: { name: 'Zürich valve' } });
-  await launchAs(world.worker);
+async function openMap(person) {
+  await launchAs(person);
   await openTab('Map');
-  await press('Jump to object');
-  await type('Search', 'ZURICH');
-  await press(/Zürich valve/, 'radio');
-  return within(await screen.findByTestId('map-card'));
+  await screen.findByTestId('map');
 }
 
-test('acceptance check 11: Jump to object centres the map and opens the card', async () => {
-  const task = await world.addTask({ location: SITE });
-  const card = await jumpToValve([]);
-  expect(cameraStops.at(-1).center).toEqual([8.6, 47.4]);
-  expect(card.getByText('Valves')).toBeTruthy();
+test('acceptance check 11: Jump to object switches its layer on, centres the map and opens the card', async () => {
+  const { layer, add } = await addValves(world.admin, { editableRoles: [] });
+  const far = near(5000, 5000);
+  const valve = await add('Zürich valve', pointAt(far), { bore: 150 });
+  await add('Bern valve');
+  await openMap(world.worker);
+  await waitFor(() => expect(drawn(layer.id)).toHaveLength(2));
+  await press('Layers');
+  await press('Valves', 'switch');
+  await press('Close');
+  expect(drawn(layer.id)).toEqual([]);
+
+  await press('Jump to object');
+  await screen.findByText('Bern valve');
+  await type('Search objects', 'ZURICH');
+  await waitFor(() => expect(screen.queryByText('Bern valve')).toBeNull());
+  await press(/Zürich valve/);
+
+  const card = await mapCard();
+  expect(mapRig.stops.at(-1).center).toEqual(positionOf(far));
+  expect(idsIn(layer.id)).toContain(valve.id);
+  expect(card.getByText('150')).toBeTruthy();
   expect(card.queryByRole('button', { name: 'Edit' })).toBeNull();
-  const [pin] = screen.getByTestId('map-source-tasks').props.data.features;
-  expect(pin.properties).toEqual({ id: task.id, color: statusColors.new });
 });
 
-test('an edited attribute shows on the map card', async () => {
-  await jumpToValve(['worker']);
-  await press('Edit');
-  await type(/^Name/, 'Main valve');
-  await press('Save');
-  await waitFor(() =>
-    expect(within(screen.getByTestId('map-card')).getAllByText('Main valve')).toHaveLength(2),
+test('the map opens on the work, and everything that overlaps can be reached', async () => {
+  const { layer, add } = await addValves(world.admin);
+  const valve = await add('Main valve');
+  await world.addTask({ title: 'Flush', location: SITE, status: 'accepted' });
+  await world.addTask({ title: 'Paint', serviceObjectId: valve.id });
+  await openMap(world.worker);
+  await waitFor(() => expect([...drawn('tasks'), ...drawn(layer.id)]).toHaveLength(3));
+  expect(mapRig.stops.at(-1).center).toEqual(positionOf(SITE));
+  expect(drawn('tasks').map(({ properties }) => properties.color)).toEqual(
+    expect.arrayContaining([statusColors.accepted, statusColors.new]),
   );
+
+  await tapMap(near(5));
+  const titles = [];
+  for (const at of [1, 2, 3]) {
+    const card = await mapCard();
+    expect(card.getByText(`${at} of 3 at this spot`)).toBeTruthy();
+    titles.push(card.getByRole('heading').props.children);
+    await press('Next at this spot');
+  }
+  expect([titles.slice(0, 2).sort(), titles[2]]).toEqual([['Flush', 'Paint'], 'Main valve']);
+
+  await tapMap(near(500));
+  expect(screen.queryByTestId('map-card')).toBeNull();
 });
 
-test("a dispatcher sees a worker's last position with its age", async () => {
+test("a dispatcher sees a worker's last position with its age, and their own", async () => {
   const { worker } = world;
   await worker.update('user', worker.user, { trackingEnabled: true });
   await world.addTask({ status: 'inProgress' });
   const at = new Date(Date.now() - 10 * 60_000).toISOString();
   await worker.http.post('/pings', { userId: worker.id, ...SITE, at });
-  await launchAs(world.dispatcher);
-  await openTab('Map');
-  const source = () => screen.getByTestId('map-source-workers');
-  await waitFor(() => expect(source().props.data.features).toHaveLength(1));
-  const { features } = source().props.data;
-  fireEvent.press(source(), {
-    nativeEvent: { features, lngLat: [SITE.lng, SITE.lat] },
-    stopPropagation() {},
-  });
-  const card = within(await screen.findByTestId('map-card'));
+  await openMap(world.dispatcher);
+  await waitFor(() => expect(drawn('workers')).toHaveLength(1));
+  await tapMap(SITE);
+  const card = await mapCard();
   expect(card.getByText('Wes Turner')).toBeTruthy();
   expect(card.getByText(/^Seen 10/)).toBeTruthy();
+
+  const office = near(900);
+  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  Location.getCurrentPositionAsync.mockResolvedValueOnce({
+    coords: { latitude: office.lat, longitude: office.lng, accuracy: 5 },
+    timestamp: Date.now(),
+  });
+  await press('My position');
+  await waitFor(() => expect(mapRig.stops.at(-1).center).toEqual(positionOf(office)));
+  expect(drawn('me$')).toMatchObject([{ geometry: pointAt(office) }]);
+});
+
+test('without its style the map draws pins on plain land, and takes the style later without moving', async () => {
+  mapRig.styleLoads = false;
+  const task = await world.addTask({ location: SITE });
+  await openMap(world.worker);
+  await screen.findByText(/No base map/);
+  await waitFor(() => expect(idsIn('tasks')).toEqual([task.id]));
+  expect(screen.getByTestId('map').props.mapStyle.sources).toEqual({});
+
+  mapRig.styleLoads = true;
+  await moveMap([8, 47, 10, 49]);
+  await waitFor(() => expect(screen.queryByText(/No base map/)).toBeNull());
+  expect(screen.getByTestId('map').props.mapStyle).toBe(`${world.server.url}/map/style.json`);
+  expect(mapRig.stops.at(-1).center).toEqual([9, 48]);
+  expect(idsIn('tasks')).toEqual([task.id]);
 });

@@ -1,19 +1,15 @@
 import { Router } from 'express';
-import { LAND_STYLE } from '../../../domain/mapStyle';
+import { LAND_STYLE, MAPBOX_CREDITS } from '../../../domain/mapStyle';
 import type { Backend } from '../services/backend';
 
 const MAPBOX_TILES = 'https://api.mapbox.com/styles/v1/mapbox/streets-v12/tiles/512/{z}/{x}/{y}@2x';
-const MAPBOX_CREDITS = [
-  '<a href="https://www.mapbox.com/about/maps/">© Mapbox</a>',
-  '<a href="https://www.openstreetmap.org/copyright">© OpenStreetMap</a>',
-  '<a href="https://apps.mapbox.com/feedback/">Improve this map</a>',
-].join(' ');
+const ATTRIBUTION = MAPBOX_CREDITS.map(({ text, url }) => `<a href="${url}">${text}</a>`).join(' ');
 
 function mapboxStyle(token: string) {
   const tiles = [`${MAPBOX_TILES}?access_token=${encodeURIComponent(token)}`];
   return {
     version: 8,
-    sources: { base: { type: 'raster', tileSize: 512, tiles, attribution: MAPBOX_CREDITS } },
+    sources: { base: { type: 'raster', tileSize: 512, tiles, attribution: ATTRIBUTION } },
     layers: [...LAND_STYLE.layers, { id: 'base', type: 'raster', source: 'base' }],
   };
 }

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MESSAGES, LIMITS, type AttributeDef } from '../../../domain';
+import { LIMITS, type AttributeDef } from '../../../domain';
 import { useObjectName } from '../../hooks/useObjectName';
 import { useEngine, useRecord } from '../../hooks/workspace';
-import { valueText } from '../../services/valueText';
+import { objectDetails } from '../../services/map/objectDetails';
 import { space } from '../../theme';
 import { Button, IconButton, Labeled, MenuRow, Text, type FieldProps } from '../ui';
 import { ObjectPicker } from './ObjectPicker';
@@ -66,16 +66,13 @@ function ObjectRow({
   const navigation = useNavigation();
   const { records } = useEngine();
   const object = useRecord('object', objectId);
-  const name = useObjectName(objectId);
-  const details = columns.flatMap((def) => {
-    const text = valueText(def, object?.attributes[def.key], records);
-    return text && text !== name ? `${def.label}: ${text}` : [];
-  });
+  const { name, exists } = useObjectName(objectId);
+  const details = object ? objectDetails(object, columns, records) : [];
   return (
     <View style={styles.row}>
       <View style={styles.main}>
-        {name === null ? (
-          <Text tone="muted">{MESSAGES.objectDeleted}</Text>
+        {!exists ? (
+          <Text tone="muted">{name}</Text>
         ) : (
           <MenuRow
             icon="map-marker-outline"
@@ -85,9 +82,7 @@ function ObjectRow({
           />
         )}
       </View>
-      {onRemove && (
-        <IconButton icon="close" label={`Remove ${name ?? 'deleted object'}`} onPress={onRemove} />
-      )}
+      {onRemove && <IconButton icon="close" label={`Remove ${name}`} onPress={onRemove} />}
     </View>
   );
 }

@@ -1,131 +1,63 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { MESSAGES, STATUS_LABELS, canEditObjects, objectName } from '../../../domain';
-import { useNow } from '../../hooks/useNow';
-import { useEngine, useMe, useRecord } from '../../hooks/workspace';
-import type { Hit } from '../../services/map/scene';
-import { valueText } from '../../services/valueText';
+import { StyleSheet, View } from 'react-native';
+import type { Hit } from '../../services/map/hits';
 import { colors, radius, shadows, sizes, space } from '../../theme';
-import { formatAge } from '../../utils/dates';
-import { Button, IconButton, InfoRow, Text } from '../ui';
+import { formatAmount } from '../../utils/format';
+import { IconButton, Text } from '../ui';
+import { CARDS } from './cards';
+
+/** All that one tap touched, and which of them is shown. */
+export interface Picked {
+  hits: readonly Hit[];
+  at: number;
+}
 
 interface Props {
-  hit: Hit;
-  onClose: () => void;
+  picked: Picked;
+  onChange: (picked: Picked | null) => void;
 }
 
-/** The card of whatever was tapped on the map. */
-export function HitCard(props: Props) {
-  if (props.hit.kind === 'position') return <WorkerCard {...props} />;
-  return props.hit.kind === 'object' ? <ObjectCard {...props} /> : <PinCard {...props} />;
-}
-
-function ObjectCard({ hit, onClose }: Props) {
-  const navigation = useNavigation();
-  const me = useMe();
-  const { records } = useEngine();
-  const object = useRecord('object', hit.id);
-  const layer = useRecord('layer', object?.layerId);
-  if (!object || object.deleted || !layer || layer.deleted)
-    return <Frame title={MESSAGES.objectDeleted} onClose={onClose} />;
+/** The card of what was tapped. Where pins overlap, arrows step through them all. */
+export function HitCard({ picked: { hits, at }, onChange }: Props) {
+  const { kind, id } = hits[at]!;
+  const Content = CARDS[kind];
+  const step = (by: number) => onChange({ hits, at: (at + by + hits.length) % hits.length });
   return (
-    <Frame title={objectName(object, layer)} caption={layer.name} onClose={onClose}>
-      <ScrollView>
-        {layer.schema.map((def, at) => (
-          <InfoRow
-            key={def.key}
-            label={def.label}
-            value={valueText(def, object.attributes[def.key], records) || '—'}
-            last={at === layer.schema.length - 1}
-          />
-        ))}
-      </ScrollView>
-      {canEditObjects(me, layer) && (
-        <Button
-          label="Edit"
-          icon="pencil-outline"
-          onPress={() => navigation.navigate('ObjectEditor', { objectId: object.id })}
-        />
-      )}
-    </Frame>
-  );
-}
-
-function WorkerCard({ hit, onClose }: Props) {
-  const position = useRecord('position', hit.id);
-  const person = useRecord('user', hit.id);
-  const now = useNow();
-  if (!position || !person) return null;
-  return (
-    <Frame title={person.name} caption="Last known position" onClose={onClose}>
-      <Text tone="muted">Seen {formatAge(Date.parse(position.at), now)}</Text>
-    </Frame>
-  );
-}
-
-function PinCard({ hit, onClose }: Props) {
-  const navigation = useNavigation();
-  const media = useRecord('media', hit.id);
-  const task = useRecord('task', media?.taskId ?? hit.id);
-  if (!task) return null;
-  const caption = media
-    ? `${media.type === 'photo' ? 'Photo' : 'Video'} taken here`
-    : STATUS_LABELS[task.status];
-  return (
-    <Frame title={task.title} caption={caption} onClose={onClose}>
-      {task.address ? <Text tone="muted">{task.address}</Text> : null}
-      <Button label="Open task" onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })} />
-    </Frame>
-  );
-}
-
-function Frame({
-  title,
-  caption,
-  onClose,
-  children,
-}: {
-  title: string;
-  caption?: string;
-  onClose: () => void;
-  children?: ReactNode;
-}) {
-  return (
-    <View style={styles.card} testID="map-card">
-      <View style={styles.head}>
-        <View style={styles.words}>
-          {caption ? (
-            <Text variant="overline" tone="muted">
-              {caption}
+    <View style={styles.room}>
+      <View style={styles.card} testID="map-card">
+        <Content key={id} id={id} onClose={() => onChange(null)} />
+        {hits.length > 1 && (
+          <View style={styles.pager}>
+            <IconButton icon="chevron-left" label="Previous at this spot" onPress={() => step(-1)} />
+            <Text variant="captionStrong" tone="muted" aria-live="polite">
+              {`${formatAmount(at + 1)} of ${formatAmount(hits.length)} at this spot`}
             </Text>
-          ) : null}
-          <Text variant="heading" role="heading" numberOfLines={2}>
-            {title}
-          </Text>
-        </View>
-        <IconButton icon="close" label="Close card" onPress={onClose} />
+            <IconButton icon="chevron-right" label="Next at this spot" onPress={() => step(1)} />
+          </View>
+        )}
       </View>
-      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
+  // Below the middle of the map, where the object is, and above the credits.
+  room: {
     position: 'absolute',
+    top: '54%',
     left: space.md,
     right: space.md,
-    // Clear of the map's credits and the home bar.
-    bottom: sizes.touch,
+    bottom: space.xl,
     maxWidth: sizes.dialog,
-    maxHeight: '42%',
-    gap: space.sm,
-    padding: space.md,
-    borderRadius: radius.lg,
-    backgroundColor: colors.surface,
-    ...shadows.floating,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
   },
-  head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flex: 1 },
+  card: { flexShrink: 1, borderRadius: radius.lg, backgroundColor: colors.surface, ...shadows.floating },
+  pager: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
 });

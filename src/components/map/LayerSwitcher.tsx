@@ -1,31 +1,72 @@
-import type { Layer } from '../../../domain';
-import { Sheet, SwitchRow } from '../ui';
+import { StyleSheet, View } from 'react-native';
+import { STATUS_LABELS, TASK_STATUSES, type GeometryType, type Layer } from '../../../domain';
+import { layerColor } from '../../services/map/layerSources';
+import { colors, radius, space, statusColors, tint } from '../../theme';
+import { markColors } from '../../theme/mapColors';
+import { Sheet, SwitchRow, Text } from '../ui';
 
 interface Props {
-  visible: boolean;
   layers: readonly Layer[];
-  /** Ids of the map sources that are switched off. */
+  withWorkers: boolean;
+  /** Ids of the layers and kinds of pin that are switched off. */
   hidden: readonly string[];
   onChange: (id: string, shown: boolean) => void;
   onClose: () => void;
 }
 
-const PINS = [
-  { id: 'tasks', name: 'Task pins' },
-  { id: 'media', name: 'Photo and video pins' },
-];
+function Swatch({ color, shape = 'point' }: { color: string; shape?: GeometryType }) {
+  const backgroundColor = shape === 'polygon' ? tint(color) : color;
+  return <View style={[styles[shape], { backgroundColor, borderColor: color }]} />;
+}
 
-export function LayerSwitcher({ visible, layers, hidden, onChange, onClose }: Props) {
+/** Switches layers and pins, and is the map's legend. */
+export function LayerSwitcher({ layers, withWorkers, hidden, onChange, onClose }: Props) {
+  const row = (id: string, name: string, color: string, shape?: GeometryType) => (
+    <View key={id} style={styles.row}>
+      <Swatch color={color} shape={shape} />
+      <View style={styles.fill}>
+        <SwitchRow label={name} value={!hidden.includes(id)} onChange={(shown) => onChange(id, shown)} />
+      </View>
+    </View>
+  );
   return (
-    <Sheet visible={visible} title="Layers" onClose={onClose}>
-      {[...PINS, ...layers].map(({ id, name }) => (
-        <SwitchRow
-          key={id}
-          label={name}
-          value={!hidden.includes(id)}
-          onChange={(shown) => onChange(id, shown)}
-        />
-      ))}
+    <Sheet visible title="Layers" onClose={onClose}>
+      <View>
+        {layers.map(({ id, name, geometryType }, at) => row(id, name, layerColor(at), geometryType))}
+        {layers.length === 0 && (
+          <Text tone="muted">No layers yet. An administrator adds them in Settings.</Text>
+        )}
+      </View>
+      <View style={styles.pins}>
+        {withWorkers && row('workers', 'Workers', markColors.worker)}
+        {row('media', 'Photos and videos', markColors.media)}
+        {row('tasks', 'Task pins', statusColors.new)}
+        <View style={styles.legend}>
+          {TASK_STATUSES.map((status) => (
+            <View key={status} style={styles.entry}>
+              <Swatch color={statusColors[status]} />
+              <Text variant="caption">{STATUS_LABELS[status]}</Text>
+            </View>
+          ))}
+        </View>
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  pins: { paddingTop: space.sm, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.md,
+    rowGap: space.sm,
+    paddingLeft: space.xl,
+  },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  point: { width: space.md, height: space.md, borderRadius: radius.pill },
+  line: { width: space.md, height: space.xs, borderRadius: radius.pill },
+  polygon: { width: space.md, height: space.md, borderWidth: 2 },
+});

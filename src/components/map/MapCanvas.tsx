@@ -1,72 +1,88 @@
-import { Camera, GeoJSONSource, Layer, Map, type CameraRef } from '@maplibre/maplibre-react-native';
-import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import {
+  Camera,
+  GeoJSONSource,
+  Layer,
+  Map,
+  type CameraRef,
+  type MapRef,
+  type PressEvent,
+} from '@maplibre/maplibre-react-native';
+import { memo, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useBaseStyle } from '../../hooks/useBaseStyle';
-import { FIT_PADDING, WORLD, type Viewpoint } from '../../services/map/scene';
-import { bottomLayerId, styleLayersOf, type MapCanvasProps } from './drawing';
+import { hitsAt, placeOfTap } from '../../services/map/hits';
+import { FIT_PADDING, WORLD, type MapSource, type Viewpoint } from '../../services/map/scene';
+import { BaseMapNotes } from './BaseMapNotes';
+import { CEILING, ceilingOf, styleLayersOf, tappableLayerIds, type MapCanvasProps } from './drawing';
 
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const stopOf = (view: Viewpoint) => ({ ...view, padding: 'bounds' in view ? FIT_PADDING : NO_PADDING });
-const placeOf = ([lng, lat]: [number, number]) => ({ lat, lng });
 
-// Given an object, the library would serialize every layer again on each render.
-const texts = new WeakMap<object, string>();
-function textOf(data: object): string {
-  if (!texts.has(data)) texts.set(data, JSON.stringify(data));
-  return texts.get(data)!;
-}
+/** Drawn again only when one of the source's own values changes: the library serializes `data` each time. */
+const Source = memo(function Source(source: MapSource) {
+  return (
+    <GeoJSONSource id={source.id} data={source.data}>
+      {styleLayersOf(source).map((layer) => (
+        <Layer key={layer.id} {...layer} beforeId={ceilingOf(source, layer)} />
+      ))}
+    </GeoJSONSource>
+  );
+});
 
-export function MapCanvas({ sources, view, onPress }: MapCanvasProps) {
-  const { style, onLoaded, onFailed } = useBaseStyle();
+export function MapCanvas({ sources, view, onPress, onBounds }: MapCanvasProps) {
+  const base = useBaseStyle();
+  const map = useRef<MapRef>(null);
   const camera = useRef<CameraRef>(null);
+  /** Where the user has taken the map since `view` was set. */
+  const [panned, setPanned] = useState<{ from: Viewpoint | null; to: Viewpoint } | null>(null);
+  const latestView = panned && panned.from === view ? panned.to : (view ?? WORLD);
 
-  // The camera mounts after the map's first layout; until then `initialViewState` carries the view.
+  // Until the native camera exists there is nothing to move, and `initialViewState` carries the view.
   useEffect(() => {
-    if (view) void camera.current?.setStop({ ...stopOf(view), duration: 0 });
+    if (view) camera.current?.setStop({ ...stopOf(view), duration: 0 }).catch(() => {});
   }, [view]);
 
-  // Layers that arrive later must still lie under the pins.
-  const firstPins = sources.find(({ kind }) => kind !== 'object');
-  const underPins = firstPins && bottomLayerId(firstPins);
+  async function press({ point, lngLat }: PressEvent) {
+    const layers = tappableLayerIds(sources);
+    // Given no layers, the library would search them all.
+    const hits = await hitsAt(point, (box) =>
+      layers.length > 0 && map.current ? map.current.queryRenderedFeatures(box, { layers }) : [],
+    );
+    onPress(hits, placeOfTap(lngLat));
+  }
 
   return (
-    <Map
-      testID="map"
-      style={styles.map}
-      mapStyle={style}
-      logo={false}
-      compass={false}
-      touchRotate={false}
-      touchPitch={false}
-      onDidFinishLoadingStyle={onLoaded}
-      onDidFailLoadingMap={onFailed}
-      onPress={({ nativeEvent }) => onPress(null, placeOf(nativeEvent.lngLat))}
-    >
-      <Camera ref={camera} initialViewState={stopOf(view ?? WORLD)} />
-      {sources.map((source) => {
-        const { id, data, kind } = source;
-        return (
-          <GeoJSONSource
-            key={id}
-            id={id}
-            data={textOf(data)}
-            onPress={
-              kind &&
-              ((event) => {
-                event.stopPropagation();
-                const { features, lngLat } = event.nativeEvent;
-                onPress({ kind, id: String(features[0]?.properties?.id) }, placeOf(lngLat));
-              })
-            }
-          >
-            {styleLayersOf(source).map((layer) => (
-              <Layer key={layer.id} {...layer} beforeId={kind === 'object' ? underPins : undefined} />
-            ))}
-          </GeoJSONSource>
-        );
-      })}
-    </Map>
+    <View style={styles.fill}>
+      <Map
+        // Given another style, Android puts the sources back in no set order. A new map keeps it.
+        key={String(base.failed)}
+        ref={map}
+        testID="map"
+        mapStyle={base.style}
+        logo={false}
+        attribution={!base.fromMapbox && !base.failed}
+        compass={false}
+        touchRotate={false}
+        touchPitch={false}
+        onDidFinishLoadingStyle={() => {
+          base.onLoaded();
+          if (onBounds) map.current?.getBounds().then(onBounds, () => {});
+        }}
+        onDidFailLoadingMap={base.onFailed}
+        onRegionDidChange={({ nativeEvent: { center, zoom, bounds, userInteraction } }) => {
+          if (userInteraction) setPanned({ from: view, to: { center, zoom } });
+          onBounds?.(bounds);
+        }}
+        onPress={({ nativeEvent }) => press(nativeEvent)}
+      >
+        <Camera ref={camera} initialViewState={stopOf(latestView)} />
+        {[CEILING, ...sources].map((source) => (
+          <Source key={source.id} {...source} />
+        ))}
+      </Map>
+      <BaseMapNotes {...base} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ map: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,80 +1,82 @@
-import { Map, type GeoJSONSource, type MapMouseEvent } from 'maplibre-gl';
+import { AttributionControl, Map, type LngLat } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Bbox } from '../../../domain';
 import { useBaseStyle } from '../../hooks/useBaseStyle';
+import { hitsAt, placeOfTap } from '../../services/map/hits';
 import { FIT_PADDING, WORLD, type MapSource } from '../../services/map/scene';
 import { colors } from '../../theme';
 import { EmptyState } from '../ui';
-import { styleLayersOf, type MapCanvasProps } from './drawing';
+import { BaseMapNotes } from './BaseMapNotes';
+import { CEILING, tappableLayerIds, type MapCanvasProps } from './drawing';
+import { redraw } from './redraw';
 
-const REACH_PX = 14;
-
-/** Brings the map from the sources in `before` to those in `after`, resending only changed data. */
-function redraw(map: Map, before: readonly MapSource[], after: readonly MapSource[]) {
-  for (const source of before.filter(({ id }) => !after.some((kept) => kept.id === id))) {
-    for (const { id } of styleLayersOf(source)) map.removeLayer(id);
-    map.removeSource(source.id);
-  }
-  for (const source of after) {
-    const { id, data } = source;
-    const old = before.find((each) => each.id === id);
-    if (!old) map.addSource(id, { type: 'geojson', data });
-    else if (old.data !== data) map.getSource<GeoJSONSource>(id)?.setData(data);
-    for (const layer of styleLayersOf(source)) {
-      if (old) map.moveLayer(layer.id);
-      else map.addLayer(layer);
-    }
+function createMap(container: HTMLElement): Map | null {
+  try {
+    const map = new Map({
+      container,
+      ...WORLD,
+      attributionControl: false,
+      dragRotate: false,
+      touchPitch: false,
+    });
+    map.touchZoomRotate.disableRotation();
+    map.keyboard.disableRotation();
+    return map;
+  } catch {
+    return null;
   }
 }
 
-export function MapCanvas({ sources, view, onPress }: MapCanvasProps) {
-  const { style, onLoaded, onFailed } = useBaseStyle();
+export function MapCanvas(props: MapCanvasProps) {
+  const { sources, view } = props;
+  const base = useBaseStyle();
+  const { style, fromMapbox, onLoaded, onFailed } = base;
   const container = useRef<HTMLDivElement>(null);
   const mapRef = useRef<Map | null>(null);
   /** What the map holds; null while a style loads. */
   const drawn = useRef<readonly MapSource[] | null>(null);
-  const latest = useRef({ sources, onPress });
+  const latest = useRef(props);
   const [unsupported, setUnsupported] = useState(false);
 
   useEffect(() => {
-    latest.current = { sources, onPress };
+    latest.current = props;
   });
 
   useEffect(() => {
     const element = container.current!;
-    let map: Map;
-    try {
-      map = new Map({ container: element, ...WORLD, dragRotate: false, touchPitch: false });
-    } catch {
-      queueMicrotask(() => setUnsupported(true));
-      return;
-    }
+    const map = createMap(element);
+    if (!map) return queueMicrotask(() => setUnsupported(true));
     mapRef.current = map;
-    map.touchZoomRotate.disableRotation();
+    // Browser tests ask the map itself what it drew.
+    Object.assign(element, { map });
+
+    const reportBounds = () => latest.current.onBounds?.(map.getBounds().toArray().flat() as Bbox);
+    const press = async (place: LngLat) => {
+      const { x, y } = map.project(place);
+      const layers = tappableLayerIds(drawn.current ?? []);
+      const hits = await hitsAt([x, y], (box) => map.queryRenderedFeatures(box, { layers }));
+      latest.current.onPress(hits, placeOfTap(place.toArray()));
+    };
+
     map.on('style.load', () => {
-      redraw(map, [], latest.current.sources);
+      redraw(map, [], [CEILING, ...latest.current.sources]);
       drawn.current = latest.current.sources;
       onLoaded();
+      reportBounds();
     });
-    map.on('error', onFailed);
+    // After the style has loaded an error is a missing tile, which hides nothing of ours.
+    map.on('error', () => drawn.current || onFailed());
+    map.on('moveend', reportBounds);
     map.on('idle', () => {
-      const pins = map
-        .queryRenderedFeatures()
-        .filter(({ source }) => source === 'tasks' || source === 'media');
+      const layers = tappableLayerIds(drawn.current?.filter(({ kind }) => kind !== 'object') ?? []);
+      const pins = map.queryRenderedFeatures({ layers });
       element.dataset.drawn = [...new Set(pins.map(({ properties }) => properties.id))].join(' ');
     });
-    map.on('click', ({ point: { x, y }, lngLat }: MapMouseEvent) => {
-      const near = map.queryRenderedFeatures([
-        [x - REACH_PX, y - REACH_PX],
-        [x + REACH_PX, y + REACH_PX],
-      ]);
-      const hits = near.flatMap(({ source, properties }) => {
-        const kind = drawn.current?.find(({ id }) => id === source)?.kind;
-        return kind ? { kind, id: String(properties.id) } : [];
-      });
-      const { lat, lng } = lngLat.wrap();
-      latest.current.onPress(hits[0] ?? null, { lat, lng });
-    });
+    map.on('click', ({ lngLat }) => press(lngLat));
+    // The arrow keys move the map, and Enter taps its middle.
+    map.getCanvas().addEventListener('keydown', ({ key }) => key === 'Enter' && press(map.getCenter()));
     return () => {
       mapRef.current = null;
       map.remove();
@@ -98,6 +100,13 @@ export function MapCanvas({ sources, view, onPress }: MapCanvasProps) {
     else mapRef.current?.jumpTo(view);
   }, [view]);
 
+  useEffect(() => {
+    if (fromMapbox) return;
+    const credits = new AttributionControl({ compact: false });
+    mapRef.current?.addControl(credits);
+    return () => void mapRef.current?.removeControl(credits);
+  }, [fromMapbox]);
+
   if (unsupported)
     return (
       <EmptyState
@@ -107,6 +116,11 @@ export function MapCanvas({ sources, view, onPress }: MapCanvasProps) {
       />
     );
   return (
-    <div ref={container} data-testid="map" style={{ flex: 1, minHeight: 0, background: colors.mapLand }} />
+    <View style={styles.fill}>
+      <div ref={container} data-testid="map" style={{ flex: 1, minHeight: 0 }} />
+      <BaseMapNotes {...base} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1, backgroundColor: colors.mapLand } });

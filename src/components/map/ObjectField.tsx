@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { MESSAGES } from '../../../domain';
 import type { LayerObject } from '../../../domain';
 import { useObjectName } from '../../hooks/useObjectName';
 import { useList } from '../../hooks/workspace';
@@ -14,12 +13,12 @@ interface Props extends FieldProps {
 export function ObjectField({ objectId, onChange, ...field }: Props) {
   const [open, setOpen] = useState(false);
   const layers = useList('layer');
-  const name = useObjectName(objectId);
+  const { name } = useObjectName(objectId);
   return (
     <>
       <SelectBox
         {...field}
-        text={objectId && (name ?? MESSAGES.objectDeleted)}
+        text={name}
         placeholder="Choose an object"
         onPress={() => setOpen(true)}
         onClear={() => onChange(null)}

@@ -1,9 +1,13 @@
-import { useMemo } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { objectName, type Layer, type LayerObject } from '../../../domain';
-import { useLayerObjects } from '../../hooks/useLayerObjects';
-import { useEngine } from '../../hooks/workspace';
-import { valueText } from '../../services/valueText';
-import { PickerSheet } from '../ui';
+import { useObjectSearch } from '../../hooks/useObjectSearch';
+import { useEngine, useRecord } from '../../hooks/workspace';
+import { objectDetails } from '../../services/map/objectDetails';
+import { colors, sizes, space } from '../../theme';
+import { formatAmount } from '../../utils/format';
+import { EmptyState, Loading, SearchBox, Sheet, Text, Touchable } from '../ui';
 
 interface Props {
   title: string;
@@ -14,31 +18,80 @@ interface Props {
 
 /** Searches the attributes of the objects on this device. Mount it only while it is open. */
 export function ObjectPicker({ title, layers, onPick, onClose }: Props) {
-  const { records } = useEngine();
-  const lists = useLayerObjects(layers);
-  const options = useMemo(
-    () =>
-      layers.flatMap((layer, at) =>
-        lists[at]!.filter(({ deleted }) => !deleted).map((object) => {
-          const label = objectName(object, layer);
-          const values = layer.schema.map((def) => valueText(def, object.attributes[def.key], records));
-          const detail = [layer.name, ...values.filter((text) => text && text !== label)].join(' · ');
-          return { value: object.id, label, detail };
-        }),
-      ),
-    [layers, lists, records],
-  );
-  return (
-    <PickerSheet
-      visible
-      title={title}
-      options={options}
-      emptyHint="An administrator adds layers and their objects in Settings."
-      onClose={onClose}
-      onChange={(id) => {
-        const object = records.get('object', id);
-        if (object) onPick(object);
-      }}
+  const [query, setQuery] = useState('');
+  const result = useObjectSearch(query, layers);
+  const current = result?.query === query ? result : null;
+
+  function pick(object: LayerObject) {
+    onPick(object);
+    onClose();
+  }
+
+  const nothing = !current ? (
+    <Loading label="Searching…" />
+  ) : query.trim() ? (
+    <EmptyState icon="magnify" title="No matches." hint="Try fewer or other words." />
+  ) : (
+    <EmptyState
+      icon="map-marker-off-outline"
+      title="No objects yet."
+      hint="An administrator adds layers and their objects in Settings."
     />
   );
+
+  return (
+    <Sheet visible title={title} scroll={false} onClose={onClose}>
+      <SearchBox
+        autoFocus
+        label="Search objects"
+        value={query}
+        onChangeText={setQuery}
+        onSubmitEditing={() => current?.total === 1 && pick(current.objects[0]!)}
+        style={styles.search}
+      />
+      {result && result.total > result.objects.length && (
+        <Text variant="caption" tone="muted" aria-live="polite" style={styles.search}>
+          {`Showing ${result.objects.length} of ${formatAmount(result.total)}. Type more to narrow it down.`}
+        </Text>
+      )}
+      <FlashList
+        // Each result starts at its best match.
+        key={result?.query}
+        data={result?.objects}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={nothing}
+        renderItem={({ item }) => <ResultRow object={item} onPress={() => pick(item)} />}
+      />
+    </Sheet>
+  );
 }
+
+function ResultRow({ object, onPress }: { object: LayerObject; onPress: () => void }) {
+  const { records } = useEngine();
+  const layer = useRecord('layer', object.layerId);
+  const details = objectDetails(object, layer?.schema ?? [], records);
+  return (
+    <Touchable style={styles.row} onPress={onPress}>
+      <Text variant="input" numberOfLines={2}>
+        {objectName(object, layer)}
+      </Text>
+      <Text variant="caption" tone="muted" numberOfLines={2}>
+        {[layer?.name, ...details].join(' · ')}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: space.md, marginBottom: space.sm },
+  row: {
+    minHeight: sizes.control,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
+});

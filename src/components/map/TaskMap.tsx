@@ -1,9 +1,12 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { centreOf, isActive, type LatLng, type LayerObject, type Task } from '../../../domain';
-import { useLayerSources } from '../../hooks/useLayerObjects';
+import { canDispatch, isActive, type LayerObject, type Task } from '../../../domain';
+import { useLayerSources, useMapLayers } from '../../hooks/useLayerObjects';
+import { useHitShape } from '../../hooks/useHitShape';
 import { useOwnPosition } from '../../hooks/useOwnPosition';
-import { useList, useRecord, useRecords } from '../../hooks/workspace';
+import { useWorkPins } from '../../hooks/useWorkPins';
+import { useEngine, useMe, useOrgId } from '../../hooks/workspace';
+import type { Hit } from '../../services/map/hits';
 import {
   markSource,
   mediaSource,
@@ -11,130 +14,110 @@ import {
   taskSource,
   viewOf,
   viewOfObjects,
+  viewOfShape,
   viewOfWork,
   workerSource,
-  type Hit,
   type Viewpoint,
 } from '../../services/map/scene';
-import { colors, shadows, sizes, space } from '../../theme';
-import { Button, IconButton } from '../ui';
-import { HitCard } from './HitCard';
+import { colors } from '../../theme';
+import { markColors } from '../../theme/mapColors';
+import { HitCard, type Picked } from './HitCard';
 import { LayerSwitcher } from './LayerSwitcher';
-import { LocateButton } from './LocateButton';
 import { MapCanvas } from './MapCanvas';
+import { MapTools } from './MapTools';
 import { ObjectPicker } from './ObjectPicker';
 
 interface Props {
   tasks: readonly Task[];
   /** What to open on, in place of all the work. */
-  focus?: { hit: Hit; place: LatLng };
+  focus?: Hit;
 }
 
-/** Layers, the given tasks and their media, with search, the layer switcher and a card for what is tapped. */
-export function TaskMap({ tasks, focus }: Props) {
-  const layers = useList('layer');
-  const allMedia = useRecords((records) => records.all('media'));
-  const objects = useRecords((records) => records.all('object'));
-  const { position, locate } = useOwnPosition();
-  const [hit, setHit] = useState(focus?.hit ?? null);
-  const [view, setView] = useState<Viewpoint | null>(focus ? viewOf(focus.place) : null);
-  const [hidden, setHidden] = useState<readonly string[]>([]);
-  const [sheet, setSheet] = useState<'search' | 'layers' | null>(null);
+const NONE: readonly never[] = [];
 
-  const media = useMemo(() => {
-    const taskIds = new Set(tasks.map(({ id }) => id));
-    return allMedia.filter(({ taskId }) => taskIds.has(taskId));
-  }, [allMedia, tasks]);
+/** Layers, the given tasks and their media, with search, the layer switcher and a card for what is tapped. */
+export function TaskMap(props: Props) {
+  // Another organization's work is somewhere else.
+  return <OrganizationMap key={useOrgId()} {...props} />;
+}
+
+function OrganizationMap({ tasks: given, focus }: Props) {
+  const me = useMe();
+  const { records } = useEngine();
+  const layers = useMapLayers();
+  const { tasks, media, positions } = useWorkPins(given);
+  const { position, locate } = useOwnPosition();
+  const [picked, setPicked] = useState<Picked | null>(focus ? { hits: [focus], at: 0 } : null);
+  const [view, setView] = useState<Viewpoint | null>(null);
+  const [hidden, setHidden] = useState<readonly string[]>(NONE);
+  const [sheet, setSheet] = useState<'search' | 'layers' | null>(null);
+  const chosen = useHitShape(picked?.hits[picked.at], tasks);
+
+  const work = useMemo(() => viewOfWork(tasks, media), [tasks, media]);
 
   // The map opens on the work as soon as there is some, and then stays where the user puts it.
   if (!view) {
-    const opening =
-      viewOfWork(tasks.filter(isActive), media) ??
-      viewOfWork(tasks, media) ??
-      viewOfObjects(objects, layers) ??
-      (position && viewOf(position));
+    const opening = focus
+      ? chosen && viewOfShape(chosen)
+      : (viewOfWork(tasks.filter(isActive), media) ??
+        work ??
+        viewOfObjects(records.all('object'), layers) ??
+        (position && viewOf(position)));
     if (opening) setView(opening);
   }
 
-  const layerSources = useLayerSources(layers);
-  const chosen = useRecord('object', hit?.id);
-  const outline = chosen && !chosen.deleted ? chosen.geometry : null;
-  const taskPins = useMemo(() => taskSource(tasks), [tasks]);
-  const mediaPins = useMemo(() => mediaSource(media), [media]);
-  const people = useList('user');
-  const positions = useRecords((records) => records.all('position'));
-  const workerPins = useMemo(() => {
-    const ids = new Set(people.map(({ id }) => id));
-    return workerSource(positions.filter(({ userId }) => ids.has(userId)));
-  }, [people, positions]);
-  const sources = useMemo(
-    () =>
-      [
-        ...layerSources,
-        markSource('chosen', outline, colors.primaryDark, 10),
-        markSource('me', position && pointAt(position), colors.text, 7),
-        taskPins,
-        mediaPins,
-        workerPins,
-      ].filter(({ id }) => !hidden.includes(id)),
-    [layerSources, outline, position, taskPins, mediaPins, workerPins, hidden],
+  const shown = <Item,>(id: string, items: readonly Item[]) => (hidden.includes(id) ? NONE : items);
+  const [shownTasks, shownMedia] = [shown('tasks', tasks), shown('media', media)];
+  const shownPositions = shown('workers', positions);
+  const objectSources = useLayerSources(layers, hidden);
+  const mark = useMemo(() => markSource('chosen', chosen, markColors.chosen, 16, 'ring'), [chosen]);
+  const own = useMemo(
+    () => markSource('me', position && pointAt(position), markColors.me, 6, 'halo'),
+    [position],
   );
+  const workerPins = useMemo(() => workerSource(shownPositions), [shownPositions]);
+  const taskPins = useMemo(() => taskSource(shownTasks), [shownTasks]);
+  const mediaPins = useMemo(() => mediaSource(shownMedia), [shownMedia]);
+  const sources = [...objectSources, own, workerPins, taskPins, mediaPins, mark];
 
-  const show = (id: string, shown: boolean) =>
-    setHidden((ids) => (shown ? ids.filter((each) => each !== id) : [...ids, id]));
+  const show = (id: string, on: boolean) =>
+    setHidden((ids) => (on ? ids.filter((each) => each !== id) : [...ids, id]));
 
-  function jumpTo(object: LayerObject) {
-    show(object.layerId, true);
-    setView(viewOf(centreOf(object.geometry)));
-    setHit({ kind: 'object', id: object.id });
+  function jumpTo({ id, layerId, geometry }: LayerObject) {
+    show(layerId, true);
+    setView(viewOfShape(geometry));
+    setPicked({ hits: [{ kind: 'object', id }], at: 0 });
   }
 
   return (
     <View style={styles.fill}>
-      <MapCanvas sources={sources} view={view} onPress={setHit} />
-      <View style={styles.tools}>
-        <Button
-          label="Jump to object"
-          icon="magnify"
-          variant="secondary"
-          grow
-          style={styles.search}
-          onPress={() => setSheet('search')}
-        />
-        <IconButton
-          variant="floating"
-          icon="layers-outline"
-          label="Layers"
-          onPress={() => setSheet('layers')}
-        />
-        <LocateButton locate={locate} onFound={(place) => setView(viewOf(place))} />
-      </View>
-      {hit && <HitCard hit={hit} onClose={() => setHit(null)} />}
+      <MapCanvas
+        sources={sources}
+        view={view}
+        onPress={(hits) => setPicked(hits.length > 0 ? { hits, at: 0 } : null)}
+      />
+      <MapTools
+        onSearch={() => setSheet('search')}
+        onLayers={() => setSheet('layers')}
+        onShowWork={work && !focus ? () => setView({ ...work }) : undefined}
+        locate={locate}
+        onLocated={(place) => setView(viewOf(place))}
+      />
+      {picked && <HitCard picked={picked} onChange={setPicked} />}
       {sheet === 'search' && (
         <ObjectPicker title="Jump to object" layers={layers} onPick={jumpTo} onClose={() => setSheet(null)} />
       )}
-      <LayerSwitcher
-        visible={sheet === 'layers'}
-        layers={layers}
-        hidden={hidden}
-        onChange={show}
-        onClose={() => setSheet(null)}
-      />
+      {sheet === 'layers' && (
+        <LayerSwitcher
+          layers={layers}
+          withWorkers={canDispatch(me)}
+          hidden={hidden}
+          onChange={show}
+          onClose={() => setSheet(null)}
+        />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1, backgroundColor: colors.mapLand },
-  tools: {
-    position: 'absolute',
-    top: space.md,
-    left: space.md,
-    right: space.md,
-    maxWidth: sizes.dialog,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-  },
-  search: shadows.floating,
-});
+const styles = StyleSheet.create({ fill: { flex: 1, backgroundColor: colors.mapLand } });

@@ -1,22 +1,28 @@
 import { useMemo } from 'react';
-import { centreOf } from '../../../domain';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TaskMap } from '../../components/map/TaskMap';
 import { useRecord } from '../../hooks/workspace';
 import { useParams } from '../../navigation/params';
-import { placeOfMedia, type Hit } from '../../services/map/scene';
+import type { Hit } from '../../services/map/hits';
+import { colors } from '../../theme';
 
 export function MapFocus() {
   const { taskId, objectId, mediaId } = useParams<'MapFocus'>() ?? {};
-  const object = useRecord('object', objectId);
+  const { bottom } = useSafeAreaInsets();
   const media = useRecord('media', mediaId);
   const task = useRecord('task', taskId ?? media?.taskId);
   const tasks = useMemo(() => (task ? [task] : []), [task]);
 
-  const hit: Hit | undefined = media
-    ? { kind: 'media', id: media.id }
-    : object
-      ? { kind: 'object', id: object.id }
-      : task && { kind: 'task', id: task.id };
-  const place = media ? placeOfMedia(media) : object ? centreOf(object.geometry) : task?.location;
-  return <TaskMap key={hit?.id} tasks={tasks} focus={hit && place ? { hit, place } : undefined} />;
+  const id = mediaId ?? objectId ?? taskId;
+  const focus: Hit | undefined = id
+    ? { kind: mediaId ? 'media' : objectId ? 'object' : 'task', id }
+    : undefined;
+  return (
+    <View style={[styles.fill, { paddingBottom: bottom }]}>
+      <TaskMap key={id} tasks={tasks} focus={focus} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1, backgroundColor: colors.mapLand } });

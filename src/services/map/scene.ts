@@ -2,21 +2,21 @@ import type { Feature, FeatureCollection } from 'geojson';
 import {
   boundsOf,
   centreOf,
+  positionsOf,
   type Bbox,
   type Geometry,
+  type GeometryType,
   type LatLng,
   type Layer,
   type LayerObject,
   type Media,
+  type Position,
   type Task,
   type WorkerPosition,
 } from '../../../domain';
 import { colors, statusColors } from '../../theme';
-
-export interface Hit {
-  kind: 'task' | 'media' | 'object' | 'position';
-  id: string;
-}
+import { markColors } from '../../theme/mapColors';
+import type { Hit } from './hits';
 
 /** One set of features, as both the phone's map and the browser's draw it. */
 export interface MapSource {
@@ -24,6 +24,10 @@ export interface MapSource {
   data: FeatureCollection;
   color: string;
   radius: number;
+  /** How points are drawn; a plain dot without it. */
+  look?: 'pin' | 'halo' | 'ring';
+  /** The one kind of shape that it holds, where that is known. */
+  shape?: GeometryType;
   /** What a tap on a feature picks. Without it, taps pass through. */
   kind?: Hit['kind'];
 }
@@ -31,20 +35,24 @@ export interface MapSource {
 export type Viewpoint = { center: [number, number]; zoom: number } | { bounds: Bbox };
 
 export const WORLD = { center: [0, 20], zoom: 1 } satisfies Viewpoint;
-export const FIT_PADDING = { top: 80, right: 60, bottom: 60, left: 60 };
+export const FIT_PADDING = { top: 80, right: 72, bottom: 80, left: 72 };
 /** In degrees: about 200 m. Fitting less than this would zoom past all context. */
 const SMALLEST_SPAN = 0.002;
 
 export const viewOf = ({ lat, lng }: LatLng): Viewpoint => ({ center: [lng, lat], zoom: 16 });
 
-function viewOfAll(places: readonly LatLng[]): Viewpoint | null {
-  const bounds = boundsOf(places.map(({ lat, lng }) => [lng, lat]));
+function viewOfAll(positions: readonly Position[]): Viewpoint | null {
+  const bounds = boundsOf(positions);
   if (!bounds) return null;
   const [west, south, east, north] = bounds;
   return Math.max(east - west, north - south) < SMALLEST_SPAN
     ? viewOf({ lat: (south + north) / 2, lng: (west + east) / 2 })
     : { bounds };
 }
+
+const viewOfPlaces = (places: readonly LatLng[]) => viewOfAll(places.map(({ lat, lng }) => [lng, lat]));
+
+export const viewOfShape = (geometry: Geometry): Viewpoint => viewOfAll(positionsOf(geometry))!;
 
 export const pointAt = ({ lat, lng }: LatLng): Geometry => ({ type: 'Point', coordinates: [lng, lat] });
 
@@ -53,7 +61,7 @@ export const placeOfMedia = ({ lat, lng }: Media): LatLng | null =>
 
 export function viewOfWork(tasks: readonly Task[], media: readonly Media[]): Viewpoint | null {
   const ids = new Set(tasks.map(({ id }) => id));
-  return viewOfAll([
+  return viewOfPlaces([
     ...tasks.flatMap(({ location }) => location ?? []),
     ...media.flatMap((item) => (ids.has(item.taskId) && placeOfMedia(item)) || []),
   ]);
@@ -61,52 +69,50 @@ export function viewOfWork(tasks: readonly Task[], media: readonly Media[]): Vie
 
 export function viewOfObjects(objects: readonly LayerObject[], layers: readonly Layer[]): Viewpoint | null {
   const ids = new Set(layers.map(({ id }) => id));
-  return viewOfAll(
-    objects.flatMap(({ layerId, deleted, geometry }) =>
-      ids.has(layerId) && !deleted ? centreOf(geometry) : [],
-    ),
-  );
+  const shown = objects.filter(({ layerId, deleted }) => ids.has(layerId) && !deleted);
+  return viewOfPlaces(shown.map(({ geometry }) => centreOf(geometry)));
 }
 
-const feature = (geometry: Geometry, properties: Feature['properties']): Feature => ({
+export const feature = (geometry: Geometry, properties: (Hit & { color?: string }) | null): Feature => ({
   type: 'Feature',
   geometry,
   properties,
 });
-const collection = (features: Feature[]): FeatureCollection => ({ type: 'FeatureCollection', features });
+
+export const collection = (features: Feature[]): FeatureCollection => ({
+  type: 'FeatureCollection',
+  features,
+});
+
+const pinSource = (id: string, kind: Hit['kind'], pins: Feature[]) =>
+  ({ id, kind, shape: 'point', data: collection(pins) }) as const;
 
 export function taskSource(tasks: readonly Task[]): MapSource {
   const pins = tasks.flatMap(({ id, location, status }) =>
-    location ? feature(pointAt(location), { id, color: statusColors[status] }) : [],
+    location ? feature(pointAt(location), { kind: 'task', id, color: statusColors[status] }) : [],
   );
-  return { id: 'tasks', kind: 'task', data: collection(pins), color: colors.info, radius: 11 };
+  return { ...pinSource('tasks', 'task', pins), color: colors.info, radius: 12, look: 'pin' };
 }
 
 export function mediaSource(media: readonly Media[]): MapSource {
   const pins = media.flatMap((item) => {
     const place = placeOfMedia(item);
-    return place ? feature(pointAt(place), { id: item.id }) : [];
+    return place ? feature(pointAt(place), { kind: 'media', id: item.id }) : [];
   });
-  return { id: 'media', kind: 'media', data: collection(pins), color: colors.amber, radius: 6 };
+  return { ...pinSource('media', 'media', pins), color: markColors.media, radius: 5 };
 }
 
 export function workerSource(positions: readonly WorkerPosition[]): MapSource {
-  const pins = positions.map((position) => feature(pointAt(position), { id: position.id }));
-  return { id: 'workers', kind: 'position', data: collection(pins), color: colors.primaryDark, radius: 8 };
+  const pins = positions.map((each) => feature(pointAt(each), { kind: 'position', id: each.id }));
+  return { ...pinSource('workers', 'position', pins), color: markColors.worker, radius: 7, look: 'halo' };
 }
 
-export function markSource(id: string, geometry: Geometry | null, color: string, radius: number): MapSource {
-  return { id, data: collection(geometry ? [feature(geometry, {})] : []), color, radius };
-}
-
-const LAYER_COLORS = [colors.primaryLight, colors.info, colors.warningFill, colors.purple, colors.error];
-// A layer's list keeps its identity until one of its objects changes, so an edit rebuilds one layer.
-const built = new WeakMap<readonly LayerObject[], FeatureCollection>();
-
-export function layerSource(layerId: string, objects: readonly LayerObject[], index: number): MapSource {
-  const data =
-    built.get(objects) ??
-    collection(objects.flatMap(({ id, geometry, deleted }) => (deleted ? [] : feature(geometry, { id }))));
-  built.set(objects, data);
-  return { id: layerId, kind: 'object', data, color: LAYER_COLORS[index % LAYER_COLORS.length]!, radius: 6 };
+export function markSource(
+  id: string,
+  geometry: Geometry | null,
+  color: string,
+  radius: number,
+  look?: MapSource['look'],
+): MapSource {
+  return { id, data: collection(geometry ? [feature(geometry, null)] : []), color, radius, look };
 }

@@ -1,0 +1,63 @@
+import { Image, Linking, StyleSheet, View } from 'react-native';
+import logo from '../../../assets/mapbox/logo.png';
+import { MAPBOX_CREDITS, MAPBOX_HOME } from '../../../domain/mapStyle';
+import { colors, radius, sizes, space } from '../../theme';
+import { Text, Touchable } from '../ui';
+
+interface Props {
+  fromMapbox: boolean;
+  failed: boolean;
+}
+
+/** Along the map's lower edge: the logo and credits that Mapbox requires, or why there is no base map. */
+export function BaseMapNotes({ fromMapbox, failed }: Props) {
+  if (failed)
+    return (
+      <View style={[styles.edge, styles.passive]}>
+        <Text variant="caption" tone="muted" style={styles.words}>
+          No base map for now. Layers and pins still work.
+        </Text>
+      </View>
+    );
+  if (!fromMapbox) return null;
+  return (
+    <View style={styles.edge}>
+      <Touchable
+        role="link"
+        aria-label="Mapbox"
+        style={styles.link}
+        onPress={() => Linking.openURL(MAPBOX_HOME)}
+      >
+        <Image source={logo} style={styles.logo} aria-hidden />
+      </Touchable>
+      <View style={styles.credits}>
+        {MAPBOX_CREDITS.map(({ text, url }) => (
+          <Touchable key={url} role="link" style={styles.link} onPress={() => Linking.openURL(url)}>
+            <Text variant="caption" maxFontSizeMultiplier={1} style={styles.words}>
+              {text}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  edge: {
+    position: 'absolute',
+    left: space.xs,
+    right: space.xs,
+    bottom: space.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  passive: { pointerEvents: 'none' },
+  credits: { flexDirection: 'row', pointerEvents: 'box-none' },
+  link: { minHeight: sizes.touch - space.xs, justifyContent: 'flex-end' },
+  logo: { width: 88, height: 23 },
+  words: { padding: space.xs / 2, borderRadius: radius.sm, backgroundColor: colors.mapLand },
+});
