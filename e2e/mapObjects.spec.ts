@@ -48,6 +48,7 @@ test('acceptance check 9: an object edited through a Data Objects field, offline
   await page.getByRole('textbox', { name: 'Bore' }).fill('150');
   await expectAccessible(page);
   await button(page, /^Location/).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
   await tapMap(page, moved);
   await expectAccessible(page);
   await button(page, 'Use this location').click();

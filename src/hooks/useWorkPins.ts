@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { centreOf, type Task } from '../../domain';
+import { PING_KEPT_MS, centreOf, type Task } from '../../domain';
+import { useNow } from './useNow';
 import { useList, useRecords } from './workspace';
 
 /** What the map pins for these tasks. A task with no location of its own stands at its Service Object. */
@@ -27,10 +28,12 @@ export function useWorkPins(given: readonly Task[]) {
 
   const people = useList('user');
   const allPositions = useRecords((records) => records.all('position'));
+  const now = useNow();
   const positions = useMemo(() => {
     const ids = new Set(people.map(({ id }) => id));
-    return allPositions.filter(({ userId }) => ids.has(userId));
-  }, [people, allPositions]);
+    // The server erases old positions without telling devices.
+    return allPositions.filter(({ userId, at }) => ids.has(userId) && now - Date.parse(at) < PING_KEPT_MS);
+  }, [people, allPositions, now]);
 
   return { tasks, media, positions };
 }
