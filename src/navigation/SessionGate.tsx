@@ -1,13 +1,12 @@
 import { useEffect } from 'react';
-import { Button, Callout, Loading } from '../components/ui';
-import { AuthFrame } from '../screens/auth/AuthFrame';
+import { Loading } from '../components/ui';
+import { receiveLink, resetAttempt, useAttempt } from '../hooks/signIn';
+import { FaultScreen } from '../screens/auth/FaultScreen';
 import { LinkScreen } from '../screens/auth/LinkScreen';
 import { LockedScreen } from '../screens/auth/LockedScreen';
-import { receiveLink, resetAttempt, useAttempt } from '../screens/auth/signIn';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { watchLinks } from '../services/device/links';
-import { watchTokenChanges } from '../services/device/tokenChanges';
-import { startSession, useSessionStore } from '../store/session';
+import { followOtherTabs, startSession, useSessionStore } from '../store/session';
 import { WorkspaceProvider } from '../store/workspace';
 import { SignedIn } from './SignedIn';
 
@@ -17,20 +16,13 @@ export function SessionGate() {
 
   useEffect(() => {
     void startSession();
-    const stops = [watchLinks(receiveLink), watchTokenChanges(startSession), resetAttempt];
+    const stops = [watchLinks(receiveLink), followOtherTabs(), resetAttempt];
     return () => stops.forEach((stop) => stop());
   }, []);
 
   if (starting) return <Loading />;
-  if (fault) {
-    return (
-      <AuthFrame>
-        <Callout kind="error" title="This device’s storage is not available" message={fault} />
-        <Button label="Try again" onPress={startSession} />
-      </AuthFrame>
-    );
-  }
   if (offer) return <LinkScreen {...offer} />;
+  if (fault) return <FaultScreen fault={fault} />;
   if (!workspace) return <SignInScreen />;
   return (
     <WorkspaceProvider workspace={workspace}>{locked ? <LockedScreen /> : <SignedIn />}</WorkspaceProvider>

@@ -13,7 +13,15 @@ function requestFault(error: unknown): Refusal | undefined {
   if (status === 415) return new Refusal('unsupported_media', 'The request must be UTF-8 JSON.');
   if (status === 400)
     return new Refusal('invalid', 'The request is not valid JSON, or its address is malformed.');
+  if (status === 412 || status === 416)
+    return new Refusal('invalid', 'The file has no such range or version.');
   return undefined;
+}
+
+/** Database errors also carry the failing row, which may hold a hash. */
+function describe(error: unknown) {
+  const { name, message, stack, code } = Object(error) as NodeJS.ErrnoException;
+  return { name, message, stack, code };
 }
 
 export const answerErrors =
@@ -21,9 +29,14 @@ export const answerErrors =
   (error: unknown, request, response, _next) => {
     let refusal = error instanceof Refusal ? error : requestFault(error);
     if (!refusal) {
-      log.error({ err: error, method: request.method, path: request.path }, 'request failed');
+      // The route's pattern, since an address may hold a link's code or a grant.
+      const route = (request.route as { path: string } | undefined)?.path;
+      log.error({ error: describe(error), method: request.method, route }, 'request failed');
       refusal = new Refusal('unavailable', 'The server cannot do that right now. Try again shortly.');
     }
-    if (response.headersSent) response.destroy();
-    else response.status(ERROR_STATUS[refusal.code]).json(refusal.body);
+    response.locals.refusal = refusal;
+    if (response.headersSent) return void response.destroy();
+    // A file route may already have set its own type and caching.
+    response.type('json').set('Cache-Control', 'no-store');
+    response.status(ERROR_STATUS[refusal.code]).json(refusal.body);
   };

@@ -2,7 +2,9 @@ import express, { type Response } from 'express';
 
 export const jsonBody = express.json({ limit: '1mb' });
 
-/** Sends text that is already JSON. */
+/** Sends text that is already JSON, without the work that Express's `send` adds. */
 export function sendJson(response: Response, json: string, status = 200): void {
-  response.status(status).type('json').send(json);
+  const body = Buffer.from(json);
+  response.statusCode = status;
+  response.setHeader('Content-Type', 'application/json').setHeader('Content-Length', body.length).end(body);
 }

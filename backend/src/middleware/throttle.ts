@@ -1,6 +1,7 @@
 import type { Request, RequestHandler } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
-import { ERROR_STATUS, Refusal } from '../../../domain';
+import { Refusal } from '../../../domain';
+import { WrongPassword } from '../services/passwords';
 
 const WINDOW_MINUTES = 15;
 const PER_ACCOUNT = 10;
@@ -14,8 +15,10 @@ const failuresUpTo = (limit: number, keyGenerator: (request: Request) => string 
     keyGenerator,
     windowMs: WINDOW_MINUTES * 60_000,
     legacyHeaders: false,
+    // For Retry-After.
+    standardHeaders: true,
     skipSuccessfulRequests: true,
-    requestWasSuccessful: (_request, response) => response.statusCode !== ERROR_STATUS.bad_credentials,
+    requestWasSuccessful: (_request, response) => !(response.locals.refusal instanceof WrongPassword),
     handler: (_request, _response, next) =>
       next(
         new Refusal(

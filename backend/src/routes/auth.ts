@@ -1,17 +1,17 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { emailKey, parseOrRefuse } from '../../../domain';
-import { callerOf } from '../middleware/authenticate';
+import { tokenOf } from '../middleware/authenticate';
 import { jsonBody } from '../middleware/json';
 import { throttleGuesses } from '../middleware/throttle';
 import type { Backend } from '../services/backend';
 import { previewLink, redeemLink } from '../services/links';
 import { signInWithPassword } from '../services/passwords';
-import { endToken } from '../services/tokens';
+import { signOut } from '../services/tokens';
 
 const text = z.string().max(500);
 const loginSchema = z.object({ email: text, password: text });
-const linkSchema = z.object({ code: text, deviceId: text.optional() });
+const linkSchema = z.object({ code: text, deviceId: text.nullish().transform((id) => id?.trim()) });
 
 export function authRoutes(backend: Backend): Router {
   return Router()
@@ -29,10 +29,11 @@ export function authRoutes(backend: Backend): Router {
       response.json(await redeemLink(backend, code, deviceId));
     })
     .post('/auth/link/preview', jsonBody, async (request, response) => {
-      response.json(await previewLink(backend, parseOrRefuse(linkSchema, request.body).code));
+      const { code, deviceId } = parseOrRefuse(linkSchema, request.body);
+      response.json(await previewLink(backend, code, deviceId));
     })
     .post('/auth/logout', async (request, response) => {
-      await endToken(backend.db, (await callerOf(backend, request)).deviceId);
+      await signOut(backend, tokenOf(request));
       response.json({});
     });
 }

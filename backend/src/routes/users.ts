@@ -8,14 +8,14 @@ import {
   parseOrRefuse,
   passwordSchema,
 } from '../../../domain';
-import { write } from '../db/writer';
 import { callerOf } from '../middleware/authenticate';
 import { jsonBody } from '../middleware/json';
 import { throttleGuesses } from '../middleware/throttle';
+import { signOutEverywhere } from '../services/accounts';
 import type { Backend } from '../services/backend';
 import { issueLink } from '../services/links';
 import { confirmPassword, storePassword } from '../services/passwords';
-import { endAllTokens, findAccount } from '../services/tokens';
+import { findAccount } from '../services/tokens';
 
 const paramsSchema = z.object({ id: idSchema });
 const newPasswordSchema = z.object({ password: passwordSchema, current: z.string().max(500).optional() });
@@ -50,12 +50,7 @@ export function userRoutes(backend: Backend): Router {
       );
     })
     .post('/users/:id/sign-out', async (request, response) => {
-      const { user } = await managed(request);
-      await write(db, async (writer) => {
-        await endAllTokens(writer.db, user.id);
-        // A lost phone may still hold the link, or repeat its last sign-in with it.
-        await writer.db.deleteFrom('links').where('user_id', '=', user.id).execute();
-      });
+      await signOutEverywhere(db, (await managed(request)).user.id);
       response.json({});
     })
     .post('/users/:id/password', ...throttle, jsonBody, async (request, response) => {

@@ -28,6 +28,10 @@ export async function issueLink(db: Db, userId: string, baseUrl: string): Promis
   return { code, url: `${baseUrl}/link#${code}`, expiresAt: new Date(link.expires_at).toISOString() };
 }
 
+export async function voidLink(db: Db, userId: string): Promise<void> {
+  await db.deleteFrom('links').where('user_id', '=', userId).execute();
+}
+
 const unusable = () =>
   new Refusal(
     'link_invalid',
@@ -38,7 +42,7 @@ async function openLink(db: Db, code: string, deviceId?: string) {
   const link = await db
     .selectFrom('links')
     .selectAll()
-    .where('code_hash', '=', hashOf(code))
+    .where('code_hash', '=', hashOf(code.trim().toLowerCase()))
     .executeTakeFirst();
   const account = link && (await findAccount(db, link.user_id, link.token_id ?? undefined));
   if (!link || !account) throw unusable();
@@ -51,12 +55,14 @@ async function openLink(db: Db, code: string, deviceId?: string) {
   return { link, ...account };
 }
 
-export async function previewLink({ db }: Backend, code: string): Promise<LinkPreview> {
-  const { user, organization } = await openLink(db, code);
+export async function previewLink({ db }: Backend, code: string, deviceId?: string): Promise<LinkPreview> {
+  const { user, organization } = await openLink(db, code, deviceId);
   return { userId: user.id, name: user.name, organization: organization.name };
 }
 
-export function redeemLink(backend: Backend, code: string, deviceId?: string): Promise<SignIn> {
+export async function redeemLink(backend: Backend, code: string, deviceId?: string): Promise<SignIn> {
+  // A wrong code is refused before the write lock, so that it holds up nobody's work.
+  await openLink(backend.db, code, deviceId);
   return write(backend.db, async ({ db }) => {
     const { link, user, generation } = await openLink(db, code, deviceId);
     const tokenId = link.token_id ?? newTokenId();

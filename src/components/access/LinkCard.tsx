@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import qrcode from 'qrcode-generator';
 import { useMemo } from 'react';
 import { Platform, Share, StyleSheet, View } from 'react-native';
@@ -6,11 +5,13 @@ import Svg, { Path } from 'react-native-svg';
 import type { PersonalLink } from '../../../domain';
 import { colors, space } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
-import { Button, Text, toast } from '../ui';
+import { Button, Callout, Text } from '../ui';
+import { copyWithNotice } from './copy';
 
 const QR_SIZE = 200;
 /** The blank modules that a scanner needs around the code. */
 const QUIET = 4;
+const LOOPBACK = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])[:/]/;
 
 function qrDrawing(text: string): { side: number; path: string } {
   const code = qrcode(0, 'M');
@@ -26,12 +27,9 @@ function qrDrawing(text: string): { side: number; path: string } {
 
 export function LinkCard({ link: { url, expiresAt } }: { link: PersonalLink }) {
   const { side, path } = useMemo(() => qrDrawing(url), [url]);
-  const copy = async () =>
-    toast(
-      (await setStringAsync(url).catch(() => false))
-        ? { kind: 'success', title: 'Link copied' }
-        : { kind: 'error', title: 'Select the link and copy it yourself.' },
-    );
+  const canShare = Platform.OS !== 'web' || 'share' in navigator;
+  // Closing a browser's share sheet rejects.
+  const share = () => Share.share({ message: url }).catch(() => undefined);
   return (
     <>
       <View accessible role="img" aria-label="QR code of the personal link" style={styles.code}>
@@ -45,17 +43,15 @@ export function LinkCard({ link: { url, expiresAt } }: { link: PersonalLink }) {
       <Text variant="caption" tone="muted" center>
         Works once, until {formatDateTime(expiresAt)}. It is shown only now.
       </Text>
+      {LOOPBACK.test(url) && (
+        <Callout
+          kind="warning"
+          message="This address opens only on the server’s own computer. For phones, start the server with --public-url."
+        />
+      )}
       <View style={styles.row}>
-        <Button grow label="Copy link" icon="content-copy" onPress={copy} />
-        {Platform.OS !== 'web' && (
-          <Button
-            grow
-            label="Share"
-            icon="share-variant"
-            variant="secondary"
-            onPress={() => Share.share({ message: url })}
-          />
-        )}
+        <Button grow label="Copy link" icon="content-copy" onPress={() => copyWithNotice(url, 'Link')} />
+        {canShare && <Button grow label="Share" icon="share-variant" variant="secondary" onPress={share} />}
       </View>
     </>
   );

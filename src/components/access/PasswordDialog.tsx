@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { MIN_PASSWORD_LENGTH, Refusal, passwordSchema } from '../../../domain';
+import { MIN_PASSWORD_LENGTH, WRONG_CURRENT_PASSWORD, passwordSchema } from '../../../domain';
 import { useApi, useMe } from '../../hooks/workspace';
 import { savePassword } from '../../services/account';
 import { messageOf } from '../../services/api';
@@ -20,7 +20,7 @@ export function PasswordDialog({ userId, onClose }: { userId: string; onClose: (
       toast({ kind: 'success', title: 'Password saved' });
       onClose();
     } catch (error) {
-      const wrong = error instanceof Refusal && error.code === 'bad_credentials';
+      const wrong = messageOf(error) === WRONG_CURRENT_PASSWORD;
       setErrors({ [wrong ? 'current' : 'save']: messageOf(error) });
     }
   }
@@ -41,9 +41,8 @@ export function PasswordDialog({ userId, onClose }: { userId: string; onClose: (
       {own && (
         <TextField
           label="Current password"
-          hint="Leave it empty if you have never had one."
+          hint="Leave it empty if you never had one. If you forgot it, an administrator can set a new one."
           secure
-          autoCapitalize="none"
           autoComplete="current-password"
           value={current}
           onChangeText={setCurrent}
@@ -54,11 +53,12 @@ export function PasswordDialog({ userId, onClose }: { userId: string; onClose: (
         label="New password"
         hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
         secure
-        autoCapitalize="none"
         autoComplete="new-password"
         value={password}
         onChangeText={setPassword}
         error={errors.password}
+        returnKeyType="done"
+        onSubmitEditing={save}
       />
     </Dialog>
   );

@@ -1,25 +1,60 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { LinkPreview } from '../../../domain';
-import { Button, Text } from '../../components/ui';
+import { copyWithNotice } from '../../components/access/copy';
+import { Avatar, Button, Callout, Text, useWideLayout } from '../../components/ui';
+import { resetAttempt, signInWithLink } from '../../hooks/signIn';
+import { space } from '../../theme';
 import { AuthFrame } from './AuthFrame';
-import { resetAttempt, signInWithLink } from './signIn';
 
 /** A personal link's web page. The link is spent only by a choice made here. */
 export function LinkScreen({ name, organization, code }: LinkPreview & { code: string }) {
+  const atDesk = useWideLayout();
+  const [triedApp, setTriedApp] = useState(false);
+  const openApp = () => {
+    // A page cannot tell whether the app is installed.
+    setTriedApp(true);
+    window.location.assign(`fieldsurvey://link?code=${code}`);
+  };
   return (
     <AuthFrame>
-      <Text role="heading" variant="title" center>
-        {name}
-      </Text>
-      <Text tone="muted" center>
-        This link signs you in to {organization}. It works once, so choose where you will work.
-      </Text>
+      <View style={styles.person}>
+        <Avatar name={name} size={56} />
+        <Text role="heading" aria-level={2} variant="title" center>
+          {name}
+        </Text>
+        <Text tone="muted" center>
+          {organization}
+        </Text>
+      </View>
+      <Text center>This link signs you in once, so choose where you will work.</Text>
       <Button
         label="Open in the app"
         icon="cellphone"
-        onPress={() => window.location.assign(`fieldsurvey://link?code=${code}`)}
+        variant={atDesk ? 'secondary' : 'primary'}
+        onPress={openApp}
       />
-      <Button label="Continue here" variant="secondary" onPress={() => signInWithLink(code)} />
+      <Button
+        label="Continue here"
+        icon="web"
+        variant={atDesk ? 'primary' : 'secondary'}
+        onPress={() => signInWithLink(code, 'link')}
+      />
+      {triedApp && (
+        <>
+          <Callout
+            title="Did the app not open?"
+            message="Install Field Survey, choose “Use a personal link” and paste this code."
+            action={{ label: 'Copy code', icon: 'content-copy', onPress: () => copyWithNotice(code, 'Code') }}
+          />
+          <Text selectable center variant="caption">
+            {code}
+          </Text>
+        </>
+      )}
       <Button label="This is not me" variant="quiet" onPress={resetAttempt} />
     </AuthFrame>
   );
 }
+
+const styles = StyleSheet.create({ person: { alignItems: 'center', gap: space.xs } });

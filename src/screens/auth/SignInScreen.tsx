@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
-import { Button, Callout, Text, TextField } from '../../components/ui';
-import { useSessionStore } from '../../store/session';
+import { Button, Callout, Loading, Text, TextField } from '../../components/ui';
+import { signInWithLink, signInWithPassword, useAttempt } from '../../hooks/signIn';
+import { readNotice, useSessionStore } from '../../store/session';
 import { AuthFrame } from './AuthFrame';
-import { signInWithLink, signInWithPassword, useAttempt } from './signIn';
 
 function PasswordSignIn({ busy }: { busy: boolean }) {
   const [email, setEmail] = useState('');
@@ -26,6 +26,7 @@ function PasswordSignIn({ busy }: { busy: boolean }) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => passwordInput.current?.focus()}
       />
       <TextField
@@ -36,7 +37,6 @@ function PasswordSignIn({ busy }: { busy: boolean }) {
         onChangeText={setPassword}
         error={tried && !password ? 'Enter your password.' : null}
         autoComplete="current-password"
-        autoCapitalize="none"
         returnKeyType="go"
         onSubmitEditing={submit}
       />
@@ -47,12 +47,18 @@ function PasswordSignIn({ busy }: { busy: boolean }) {
 
 function LinkSignIn({ busy }: { busy: boolean }) {
   const [text, setText] = useState('');
-  const submit = () => void signInWithLink(text);
+  const [tried, setTried] = useState(false);
+  const submit = () => {
+    setTried(true);
+    if (text.trim()) void signInWithLink(text, 'form');
+  };
   return (
     <>
       <TextField
         label="Personal link or code"
-        hint="Paste it from your administrator's message."
+        hint="Paste it from your administrator’s message."
+        error={tried && !text.trim() ? 'Paste your link or code.' : null}
+        autoFocus
         value={text}
         onChangeText={setText}
         inputMode="url"
@@ -68,12 +74,19 @@ function LinkSignIn({ busy }: { busy: boolean }) {
 
 export function SignInScreen() {
   const { busy, problem, retry } = useAttempt();
-  const notice = useSessionStore((state) => state.notice);
+  const { reason, loss } = readNotice(useSessionStore((state) => state.notice));
   const [byLink, setByLink] = useState(false);
-  const [message, loss] = (problem ?? notice)?.split('\n') ?? [];
+  const message = problem ?? reason;
+  if (busy === 'link') {
+    return (
+      <AuthFrame>
+        <Loading label="Opening your link…" />
+      </AuthFrame>
+    );
+  }
   return (
     <AuthFrame>
-      <Text role="heading" variant="title">
+      <Text role="heading" aria-level={2} variant="title">
         Welcome
       </Text>
       {message ? (
@@ -84,7 +97,7 @@ export function SignInScreen() {
         />
       ) : null}
       {loss ? <Callout kind="warning" message={loss} /> : null}
-      {byLink ? <LinkSignIn busy={busy} /> : <PasswordSignIn busy={busy} />}
+      {byLink ? <LinkSignIn busy={!!busy} /> : <PasswordSignIn busy={!!busy} />}
       <Button
         variant="quiet"
         label={byLink ? 'Use a password' : 'Use a personal link'}

@@ -1,4 +1,5 @@
 import * as Linking from 'expo-linking';
+import { isPersonalLink } from '../../../domain';
 
 /** In the app a link signs in at once. */
 export const asksBeforeSignIn: boolean = false;
@@ -6,7 +7,7 @@ export const asksBeforeSignIn: boolean = false;
 /** Hears the personal link that started the app, and later ones. Returns the way to stop. */
 export function watchLinks(onLink: (url: string) => void): () => void {
   const take = (url: string | null) => {
-    if (!url || !/\/link\/?([?#]|%23|$)/.test(url)) return;
+    if (!url || !isPersonalLink(url)) return;
     Linking.clearInitialURL();
     onLink(url);
   };
@@ -14,3 +15,6 @@ export function watchLinks(onLink: (url: string) => void): () => void {
   take(Linking.getLinkingURL());
   return () => subscription.remove();
 }
+
+/** Only a browser has an address bar. */
+export function clearAddress(): void {}

@@ -1,13 +1,20 @@
+import { isPersonalLink } from '../../../domain';
+
 /** Loading the page must spend nothing: mail scanners load it too. */
 export const asksBeforeSignIn: boolean = true;
 
+/** Takes a link's code, or the last person's page, out of the address bar. */
+export function clearAddress(): void {
+  window.history.replaceState(null, '', '/');
+  document.title = 'Field Survey';
+}
+
+/** In a browser each link loads the page anew, so there is nothing to stop. */
 export function watchLinks(onLink: (url: string) => void): () => void {
-  const take = () => {
-    const { pathname, href } = window.location;
-    if (!/^\/link\/?$/.test(pathname)) return;
-    window.history.replaceState(null, '', '/');
+  const { href } = window.location;
+  if (isPersonalLink(href)) {
+    clearAddress();
     onLink(href);
-  };
-  take();
+  }
   return () => undefined;
 }

@@ -10,7 +10,8 @@ import {
 } from '../../../../domain';
 import { firstRecord } from '../../db/records';
 import type { Writer } from '../../db/writer';
-import { endAllTokens } from '../tokens';
+import { voidLink } from '../links';
+import { endAllTokens, markUnblocked } from '../tokens';
 import { allow, asDeleted, demand, findLive, newRecord, nextVersion, type Edit } from './context';
 
 const ADMINS_ONLY = 'Only administrators manage users.';
@@ -46,6 +47,7 @@ async function updateUser(edit: Edit, target: User, sent: ChangesOf['user']): Pr
   allow(!own || !(changes.blocked || changes.role), 'You cannot block yourself or change your own role.');
   allow(!changes.role || canGrantRole(edit.user, changes.role), SYS_ADMINS_ONLY);
   if (changes.blocked) await endAllTokens(edit.writer.db, target.id);
+  if (changes.blocked === false) await markUnblocked(edit.writer.db, target.id);
   return saveUser(edit.writer, nextVersion('user', target, changes));
 }
 
@@ -57,7 +59,8 @@ async function deleteUser(edit: Edit, target: User): Promise<User> {
   const task = await firstRecord(db, 'task', filter, ({ assigneeId }) => assigneeId === target.id);
   demand(!task, `${target.name} still has the open task "${task?.title}". Reassign or cancel it first.`);
 
-  await db.deleteFrom('links').where('user_id', '=', target.id).execute();
+  await voidLink(db, target.id);
+  await db.updateTable('accounts').set({ password_hash: null }).where('user_id', '=', target.id).execute();
   await db.deleteFrom('pings').where('user_id', '=', target.id).execute();
   await edit.writer.drop('position', target.id);
   return saveUser(edit.writer, asDeleted(target));
