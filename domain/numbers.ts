@@ -8,13 +8,22 @@ export type NumberReading = { value: number | null; problem?: never } | { value?
 
 const PLAIN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 const MAY_BE_GROUPED = /^[+-]?[1-9]\d{0,2}([.,])\d{3}$/;
+const GROUPED = /^[+-]?\d{1,3}([.,\s'’]\d{3})+([.,]\d+)?$/;
 /** A double holds this many decimal digits exactly. */
 const MOST_DIGITS = 15;
 
+/** Keypads also give full-width, Arabic and Persian digits and marks. */
+const plainDigits = (text: string) =>
+  text
+    .replace(/[０-９٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[．٫]/, '.')
+    .replace(/[−–－]/, '-');
+
 /** Reads a typed number, with a comma or a dot as its decimal mark. Empty text is null. */
 export function readNumber(typed: string, { decimal, group }: NumberMarks): NumberReading {
-  const text = typed.trim().replace('−', '-');
+  const text = plainDigits(typed).trim();
   if (text === '') return { value: null };
+  if (!PLAIN.test(text) && GROUPED.test(text)) return { problem: 'Leave out the thousands separators.' };
   if (!PLAIN.test(text)) return { problem: `Enter one number, such as 12 or 1${decimal}5.` };
   if (MAY_BE_GROUPED.exec(text)?.[1] === group) {
     const [whole, fraction] = [text.replace(group, ''), text.replace(group, decimal)];

@@ -1,63 +1,67 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import type { FieldValue, Task } from '../../domain';
+import type { CustomFieldValue, FieldValue, Task } from '../../domain';
 import { toast } from '../components/ui';
-import { messageOf } from '../services/api';
-import { useEngine } from './workspace';
+import { typingOf, type Draft } from '../services/typing';
+import { useEngine, useSyncStatus } from './workspace';
 
-const TYPING_PAUSE_MS = 500;
+const TYPING_PAUSE_MS = 2_000;
 
-interface Draft {
-  value: FieldValue;
-  /** The task when typing began, so that a change that arrives meanwhile still counts as a conflict. */
-  seen: Task;
+export type DraftField = CustomFieldValue & Pick<Draft, 'unread' | 'failure'>;
+export type FieldDrafts = ReturnType<typeof useFieldDrafts>;
+
+/** A task's fields with what is being typed into them. Values are committed after a pause and on leaving. */
+export function useFieldDrafts(task: Task) {
+  const typing = typingOf(useEngine());
+  const drafts = useSyncExternalStore(
+    useCallback((listener) => typing.changed.listen(listener), [typing]),
+    () => typing.drafts,
+  );
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  /** Whether all of this task's values are in the outbox. */
+  const commit = useCallback(async () => {
+    clearTimeout(timer.current);
+    await typing.commit();
+    return !typing.draftsOf(task.id).some(({ failure }) => failure);
+  }, [typing, task.id]);
+  useEffect(() => () => void commit(), [commit]);
+
+  const own = [...drafts.values()].filter(({ taskId }) => taskId === task.id);
+  const fields = task.fields.map(({ defId, value }): DraftField => {
+    const { edit, unread, failure } = own.find((draft) => draft.defId === defId) ?? {};
+    return { defId, value: edit ? edit.value : value, unread, failure };
+  });
+
+  return {
+    fields,
+    commit,
+    setValue(defId: string, value: FieldValue) {
+      typing.setValue(task, defId, value);
+      clearTimeout(timer.current);
+      timer.current = setTimeout(commit, TYPING_PAUSE_MS);
+    },
+    setUnread: (defId: string, text: string | undefined) => typing.setUnread(task.id, defId, text),
+  };
 }
 
-/** Saves a task's field values as they are filled: after a pause, on leaving, and on `flush`. */
-export function useFieldDrafts(task: Task) {
-  const { writes } = useEngine();
-  const unsaved = useRef(new Map<string, Draft>());
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const [drafts, setDrafts] = useState<ReadonlyMap<string, Draft>>(new Map());
-  const [failure, setFailure] = useState<string | null>(null);
-
-  /** Whether everything is stored. A value that could not be stays on screen. */
-  const flush = useCallback(async (): Promise<boolean> => {
-    clearTimeout(timer.current);
-    let problem: string | null = null;
-    for (const [defId, draft] of [...unsaved.current]) {
-      if (unsaved.current.get(defId) !== draft) continue;
-      try {
-        await writes.update('task', draft.seen, { fields: [{ defId, value: draft.value }] });
-        if (unsaved.current.get(defId) === draft) unsaved.current.delete(defId);
-      } catch (error) {
-        problem = messageOf(error);
-      }
-    }
-    setDrafts(new Map(unsaved.current));
-    setFailure(problem);
-    if (problem) toast({ kind: 'error', title: 'A field was not saved', detail: problem });
-    return problem === null;
-  }, [writes]);
+/** Commits what a killed app left typed, and what is typed when the app leaves the screen. */
+export function useDraftRecovery(): void {
+  const typing = typingOf(useEngine());
+  const loaded = useSyncStatus((status) => status.loaded === 'all');
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => void flush());
+    if (loaded) void typing.commit();
+  }, [typing, loaded]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => void typing.commit());
+    const stop = typing.failed.listen((detail) =>
+      toast({ kind: 'error', title: 'A field was not saved', detail }),
+    );
     return () => {
       subscription.remove();
-      void flush();
+      stop();
     };
-  }, [flush]);
-
-  function change(defId: string, value: FieldValue) {
-    unsaved.current.set(defId, { value, seen: unsaved.current.get(defId)?.seen ?? task });
-    setDrafts(new Map(unsaved.current));
-    clearTimeout(timer.current);
-    timer.current = setTimeout(() => void flush(), TYPING_PAUSE_MS);
-  }
-
-  const fields = task.fields.map((field) => {
-    const draft = drafts.get(field.defId);
-    return draft ? { defId: field.defId, value: draft.value } : field;
-  });
-  return { fields, change, flush, failure };
+  }, [typing]);
 }

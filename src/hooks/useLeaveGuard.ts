@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
 import { confirm } from '../components/ui';
 
 /** Asks before a form with unsaved input is left. Call the returned function to leave after saving. */
@@ -19,6 +20,14 @@ export function useLeaveGuard(unsaved: boolean): () => void {
       }));
     if (leave) navigation.dispatch(data.action);
   });
+
+  // Closing or reloading a browser tab passes the navigator by.
+  useEffect(() => {
+    if (!unsaved || Platform.OS !== 'web') return;
+    const ask = (event: Event) => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [unsaved]);
 
   return () => {
     saved.current = true;

@@ -1,28 +1,38 @@
-import { useDeferredValue, useMemo } from 'react';
-import { canDispatch, canSeeTask } from '../../domain';
-import { captureOf, isWaiting, targetOf } from '../services/sync';
-import { groupTasks, listItems, sortTasks, type TaskFilter } from '../services/taskList';
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { canDispatch, canSeeTask, type Task } from '../../domain';
+import { groupTasks, isHeading, listItems, taskSorter, type TaskFilter } from '../services/taskList';
 import { useNow } from './useNow';
-import { useList, useMe, useSyncStatus } from './workspace';
+import { useEngine, useMe, useOrgId, useRecords } from './workspace';
+
+/** Every task held, as it stood when this screen was last in view: work on another screen redraws no list. */
+function useTasksInView(): readonly Task[] {
+  const focused = useIsFocused();
+  const current = useRecords((records) => (focused ? records.all('task') : null));
+  const [held, setHeld] = useState(current ?? []);
+  if (current && current !== held) setHeld(current);
+  return current ?? held;
+}
 
 /** The user's tasks under a filter: grouped, as list rows, and flat for the map. */
 export function useTaskList(chosen: TaskFilter) {
   const me = useMe();
+  const orgId = useOrgId();
+  const { records } = useEngine();
   const now = useNow();
-  const held = useList('task');
-  const entries = useSyncStatus((status) => status.entries);
+  const held = useTasksInView();
   const filter = useDeferredValue(chosen);
+  const [sort] = useState(taskSorter);
 
-  const all = useMemo(() => sortTasks(held.filter((task) => canSeeTask(me, task))), [held, me]);
+  const all = useMemo(
+    () => sort(held.filter((task) => task.orgId === orgId && canSeeTask(me, task))),
+    [sort, held, orgId, me],
+  );
   // Only a due filter depends on the time; without one, the clock must not redraw the map.
   const dueNow = filter.due ? now : 0;
-  const groups = useMemo(() => groupTasks(all, filter, dueNow), [all, filter, dueNow]);
+  const groups = useMemo(() => groupTasks(all, filter, dueNow, records), [all, filter, dueNow, records]);
   const items = useMemo(() => listItems(groups, filter.status), [groups, filter.status]);
-  const shown = useMemo(() => items.flatMap((item) => (item.type === 'task' ? [item.task] : [])), [items]);
-  const unsent = useMemo(
-    () => new Set(entries.filter(isWaiting).map((entry) => captureOf(entry)?.taskId ?? targetOf(entry).id)),
-    [entries],
-  );
+  const shown = useMemo(() => items.filter((item): item is Task => !isHeading(item)), [items]);
 
-  return { board: canDispatch(me), total: all.length, groups, items, shown, unsent, now };
+  return { board: canDispatch(me), total: all.length, groups, items, shown, now };
 }

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { isDeleted, isSysAdmin, type ChildKind, type Kind, type RecordOf, type User } from '../../domain';
 import type { Api } from '../services/api';
 import type { Records, SyncEngine, SyncStatus } from '../services/sync';
@@ -26,17 +27,19 @@ export const useRecord = <K extends Kind>(kind: K, id: string | null | undefined
 
 /** The signed-in user, with their own unsent changes. */
 export function useMe(): User {
-  const user = useSyncStatus((status) => status.user);
-  const edited = useRecord('user', user.id);
-  return useMemo(
-    () => ({ ...user, trackingEnabled: edited?.trackingEnabled ?? user.trackingEnabled }),
-    [user, edited],
+  // Every pull describes the user anew, and an equal description must redraw nothing.
+  return useStore(
+    useCurrentWorkspace().store,
+    useShallow(({ status: { user }, records }) => ({
+      ...user,
+      trackingEnabled: records.get('user', user.id)?.trackingEnabled ?? user.trackingEnabled,
+    })),
   );
 }
 
 /** The organization being worked in. New records must carry it. */
 export function useOrgId(): string {
-  const user = useSyncStatus((status) => status.user);
+  const user = useMe();
   const chosenId = useWorkingOrgStore((state) => state.orgId);
   const chosen = useRecord('organization', chosenId);
   return isSysAdmin(user) && chosen && !chosen.deleted ? chosen.id : user.orgId;

@@ -5,6 +5,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { SyncBanner } from '../components/sync/SyncBanner';
 import { useBackgroundTracking } from '../hooks/useBackgroundTracking';
 import { useCaptureRecovery } from '../hooks/useCaptureRecovery';
+import { useDraftRecovery } from '../hooks/useFieldDrafts';
+import { useAreaExpiry } from '../hooks/useOfflineAreas';
 import { useTaskNotices } from '../hooks/useTaskNotices';
 import { useMe } from '../hooks/workspace';
 import { colors, fonts } from '../theme';
@@ -15,6 +17,7 @@ import { accessRoutes } from './routes/access';
 import { adminRoutes } from './routes/admin';
 import { mapRoutes } from './routes/map';
 import { mediaRoutes } from './routes/media';
+import { offlineRoutes } from './routes/offline';
 import { taskRoutes } from './routes/tasks';
 
 const Stack = createNativeStackNavigator<RootParams>();
@@ -23,6 +26,7 @@ const ROUTES = Object.entries({
   ...taskRoutes,
   ...mediaRoutes,
   ...mapRoutes,
+  ...offlineRoutes,
   ...adminRoutes,
   ...accessRoutes,
 }) as [keyof StackParams, RouteDef][];
@@ -63,8 +67,10 @@ const withBanner = ({ children }: { children: ReactElement }) => (
 /** What runs for as long as someone is signed in. Apart, so that its updates redraw nothing else. */
 function Background() {
   useTaskNotices();
+  useDraftRecovery();
   useCaptureRecovery();
   useBackgroundTracking();
+  useAreaExpiry();
   return null;
 }
 
@@ -81,13 +87,13 @@ export function SignedIn() {
       <Background />
       <Stack.Navigator screenOptions={{ headerShadowVisible: false, headerBackButtonDisplayMode: 'minimal' }}>
         <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
-        {routes.map(([name, { component, title }]) => (
+        {routes.map(([name, { component, title, noBanner }]) => (
           <Stack.Screen
             key={name}
             name={name}
             component={component}
             options={{ title }}
-            layout={withBanner}
+            layout={noBanner ? undefined : withBanner}
           />
         ))}
       </Stack.Navigator>

@@ -3,11 +3,12 @@ import type { AccessParams } from './routes/access';
 import type { AdminParams } from './routes/admin';
 import type { MapParams } from './routes/map';
 import type { MediaParams } from './routes/media';
+import type { OfflineParams } from './routes/offline';
 import type { TaskParams } from './routes/tasks';
 
 export type TabParams = { Tasks: undefined; Map: undefined; Reports: undefined; Settings: undefined };
 
-export type StackParams = TaskParams & MediaParams & MapParams & AdminParams & AccessParams;
+export type StackParams = TaskParams & MediaParams & MapParams & OfflineParams & AdminParams & AccessParams;
 export type RootParams = { Home: NavigatorScreenParams<TabParams> | undefined } & StackParams;
 
 declare global {

@@ -7,6 +7,8 @@ export interface RouteDef {
   title: string;
   /** Its address in the web build. It must not start like one of the API's routes. */
   path: string;
+  /** For a screen that the sync banner would only repeat. */
+  noBanner?: boolean;
   /** Without this, everyone. For others the route does not exist, by link or by address. */
   allowed?: (user: User) => boolean;
 }

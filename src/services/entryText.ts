@@ -7,10 +7,10 @@ import {
   type LatLng,
   type TaskStatus,
 } from '../../domain';
-import { formatDateTime } from '../utils/dates';
 import { formatBytes, formatCoordinates } from '../utils/format';
 import { captureOf, operationOf, targetOf, type Entry, type Records } from './sync';
-import { valueText } from './valueText';
+import { dueText } from './taskText';
+import { objectText, valueText } from './valueText';
 
 export interface EntryValue {
   path: string;
@@ -52,10 +52,12 @@ function plainText({ path, value }: FieldEdit, records: Records): string {
   if (value === null) return '';
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (path === 'status') return STATUS_LABELS[value as TaskStatus];
-  if (path === 'dueAt') return formatDateTime(value as string);
+  if (path === 'dueAt') return dueText(value as string);
   if (path === 'location') return formatCoordinates(value as LatLng);
   if (path === 'assigneeId') return records.get('user', value as string)?.name ?? 'Someone else';
-  if (path === 'serviceObjectId' || path === 'geometry') return 'Set on the map';
+  if (path === 'serviceObjectId') return objectText(value as string, records);
+  if (path === 'priority') return spelledOut(value as string);
+  if (path === 'geometry') return 'Set on the map';
   if (Array.isArray(value)) return value.join(', ');
   if (typeof value === 'object') return (value as { label?: string }).label ?? 'Changed';
   return String(value);

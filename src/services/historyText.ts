@@ -1,19 +1,9 @@
-import {
-  STATUS_LABELS,
-  happeningsOf,
-  type FieldValue,
-  type Happening,
-  type LatLng,
-  type Task,
-  type TaskEvent,
-  type TaskStatus,
-} from '../../domain';
-import { formatDateTime } from '../utils/dates';
+import { STATUS_LABELS, type FieldValue, type LatLng, type TaskStatus } from '../../domain';
 import { formatCoordinates } from '../utils/format';
-import { isWaiting, operationOf, type Entry, type Records } from './sync';
+import type { Records } from './sync';
+import { pathsOf, type HistoryItem } from './taskHistory';
+import { dueText } from './taskText';
 import { objectText, valueText } from './valueText';
-
-export type HistoryItem = Happening & Pick<TaskEvent, 'id' | 'userId' | 'at'> & { unsent?: boolean };
 
 const nameOf = (id: unknown, records: Records) => records.get('user', String(id))?.name ?? 'Someone';
 
@@ -25,29 +15,28 @@ const PROPERTIES: Record<string, { label: string; text?: (value: unknown, record
   rejectReason: { label: 'the reason' },
   assigneeId: { label: 'the assignee', text: nameOf },
   status: { label: 'the status', text: (value) => STATUS_LABELS[value as TaskStatus] },
-  dueAt: { label: 'the due date', text: (value) => formatDateTime(value as string) },
+  dueAt: { label: 'the due date', text: (value) => dueText(value as string) },
   location: { label: 'the location', text: (value) => formatCoordinates(value as LatLng) },
   serviceObjectId: { label: 'the Service Object', text: (id, records) => objectText(String(id), records) },
 };
 
-function editText(path: string, value: unknown, records: Records): string {
+function editText(path: string, { values = {}, previous }: HistoryItem['details'], records: Records): string {
+  const value = values[path];
   const def = path.startsWith('fields.') ? records.get('fieldDef', path.slice('fields.'.length)) : undefined;
   const { label = def?.label ?? 'a field', text: write = String } = PROPERTIES[path] ?? {};
   if (value === undefined) return `removed ${label}`;
+  if (def && value === null && previous && !(path in previous)) return `added the field ${label}`;
   const text =
     value === null ? '' : def ? valueText(def, value as FieldValue, records) : write(value, records);
-  return text ? `set ${label} to “${text}”` : `left ${label} empty`;
+  return text ? `set ${label} to “${text}”` : `cleared ${label}`;
 }
-
-const pathsOf = ({ details }: Happening) =>
-  Object.keys({ ...details.previous, ...details.values }).filter((path) => path !== 'mediaIds');
 
 export function sentenceOf(item: HistoryItem, records: Records): string {
   const who = nameOf(item.userId, records);
   const { values = {}, mediaId } = item.details;
   const edits = () =>
     pathsOf(item)
-      .map((path) => editText(path, values[path], records))
+      .map((path) => editText(path, item.details, records))
       .join(', ');
   switch (item.type) {
     case 'created':
@@ -70,45 +59,4 @@ export function sentenceOf(item: HistoryItem, records: Records): string {
     case 'cancelled':
       return `${who} ${item.type} the task.`;
   }
-}
-
-function unsentItems(task: Task, entries: readonly Entry[], userId: string): HistoryItem[] {
-  return entries.filter(isWaiting).flatMap((entry) => {
-    const operation = operationOf(entry);
-    if (operation?.entity !== 'task' || operation.payload.id !== task.id) return [];
-    const happenings: Happening[] =
-      operation.action === 'update'
-        ? happeningsOf(task, operation.payload.changes)
-        : [{ type: 'created', details: { values: { ...operation.payload } } }];
-    const at = entry.item.createdAt;
-    return happenings.map((each, index) => ({
-      ...each,
-      id: `${entry.key}.${index}`,
-      userId,
-      at,
-      unsent: true,
-    }));
-  });
-}
-
-const SAME_TYPING_MS = 60_000;
-
-/** Fields save while they are typed, so one entry can be several edits. */
-const continues = (item: HistoryItem, next: HistoryItem | undefined) =>
-  item.type === 'edited' &&
-  next?.type === 'edited' &&
-  next.userId === item.userId &&
-  Math.abs(Date.parse(next.at) - Date.parse(item.at)) < SAME_TYPING_MS &&
-  pathsOf(next).join() === pathsOf(item).join();
-
-/** Newest first, in the order that the server got them, with this device's unsent changes on top. */
-export function historyOf(
-  task: Task,
-  events: readonly TaskEvent[],
-  entries: readonly Entry[],
-  userId: string,
-): HistoryItem[] {
-  const received = [...events].sort((a, b) => Date.parse(a.receivedAt) - Date.parse(b.receivedAt));
-  const all = [...received, ...unsentItems(task, entries, userId)];
-  return all.filter((item, index) => !continues(item, all[index + 1])).reverse();
 }

@@ -1,23 +1,26 @@
 import { changesBetween, type ChangesOf, type Task } from '../../domain';
-import { endOfDay, toDayString } from '../utils/dates';
+import { endOfDay, isEndOfDay, toDayString } from '../utils/dates';
 
 export type TaskForm = Pick<
   Task,
   'title' | 'description' | 'priority' | 'location' | 'serviceObjectId' | 'fields'
 > & { address: string; assigneeId: string | null; dueDay: string; dueTime: string };
 
-const TIME = /^([01]?\d|2[0-3])[:.]?([0-5]\d)$/;
+const TIME = /^(\d{1,2})(?:[:.h]?([0-5]\d))?\s*(?:([ap])\.?m?\.?)?$/i;
 
-/** Empty for the end of the day. */
-function timeOf(dueAt: string): string {
-  const due = new Date(dueAt);
-  return due.getTime() === endOfDay(toDayString(due)).getTime() ? '' : due.toTimeString().slice(0, 5);
+/** "14:30", "14.30", "1430", "14" or "2:30 pm", as hours and minutes. */
+function readTime(typed: string): [hours: number, minutes: number] | undefined {
+  const [, digits, minutes = 0, half] = TIME.exec(typed.trim()) ?? [];
+  const hours = Number(digits);
+  if (!(half ? hours >= 1 && hours <= 12 : hours <= 23)) return undefined;
+  return [half ? (hours % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : hours, Number(minutes)];
 }
 
-function dueAtOf({ dueDay, dueTime }: TaskForm): string {
+/** The end of the chosen day on this device, unless a time is set. */
+export function dueAtOf({ dueDay, dueTime }: TaskForm): string {
   const due = endOfDay(dueDay);
-  const time = TIME.exec(dueTime.trim());
-  if (time) due.setHours(Number(time[1]), Number(time[2]), 0, 0);
+  const time = readTime(dueTime);
+  if (time) due.setHours(...time, 0, 0);
   return due.toISOString();
 }
 
@@ -28,16 +31,17 @@ export const formOf = (task: Task | undefined): TaskForm => ({
   assigneeId: task?.assigneeId ?? null,
   priority: task?.priority ?? 'normal',
   dueDay: toDayString(task?.dueAt),
-  dueTime: task ? timeOf(task.dueAt) : '',
+  dueTime: !task || isEndOfDay(task.dueAt) ? '' : new Date(task.dueAt).toTimeString().slice(0, 5),
   location: task?.location ?? null,
   serviceObjectId: task?.serviceObjectId ?? null,
   fields: task?.fields ?? [],
 });
 
+/** In the order of the form. */
 export const formProblems = ({ title, assigneeId, dueTime }: TaskForm) => ({
   title: title.trim() ? null : 'Give the task a title.',
   assigneeId: assigneeId ? null : 'Choose who does the task.',
-  dueTime: !dueTime.trim() || TIME.test(dueTime.trim()) ? null : 'Enter a 24-hour time, such as 14:30.',
+  dueTime: !dueTime.trim() || readTime(dueTime) ? null : 'Enter a time, such as 14:30 or 2:30 pm.',
 });
 
 /** The task's values, from a form without problems. */

@@ -9,8 +9,10 @@ export const sizes = {
   stripe: 4,
   thumbnail: 100,
   dialog: 440,
-  /** Content is never wider than this. */
+  /** A column of content is never wider than this. */
   readable: 720,
+  /** The width of a page in two columns. */
+  spread: 1120,
   /** From this window width on, a screen may show two panes. */
   wide: 900,
 } as const;

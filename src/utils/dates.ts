@@ -26,6 +26,10 @@ export function toDayString(moment: Moment = Date.now()): string {
   return `${pad(date.getFullYear(), 4)}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
 }
 
+/** Whether an instant is the last of its day on this device, as a due date without a time is. */
+export const isEndOfDay = (moment: Moment): boolean =>
+  endOfDay(toDayString(moment)).getTime() - toDate(moment).getTime() < 1000;
+
 export function shiftDay(day: string, days: number): string {
   const date = startOfDay(day);
   date.setDate(date.getDate() + days);
@@ -64,6 +68,13 @@ export const formatMonth = formatter({ year: 'numeric', month: 'long' });
 export const formatWeekday = formatter({ weekday: 'short' });
 export const formatTime = formatter(TIME);
 export const formatDateTime = formatter({ ...DAY, ...TIME });
+
+/** "today", "tomorrow", "yesterday", or the date, with its year only when that is not this one. */
+export function formatNearDay(moment: Moment, today: string): string {
+  const day = toDayString(moment);
+  const near = { [shiftDay(today, -1)]: 'yesterday', [today]: 'today', [shiftDay(today, 1)]: 'tomorrow' };
+  return near[day] ?? (day.slice(0, 4) === today.slice(0, 4) ? formatShortDay(day) : formatDay(day));
+}
 
 export const formatDayRange = ({ from, to }: DayRange): string =>
   from === to ? formatDay(from) : `${formatDay(from)} – ${formatDay(to)}`;

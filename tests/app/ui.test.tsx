@@ -8,6 +8,7 @@ import {
   ConfirmHost,
   DateField,
   DateRangeDialog,
+  dismissNotices,
   ErrorBoundary,
   Page,
   PickerField,
@@ -153,6 +154,29 @@ test('a toast runs its action and goes when tapped', async () => {
   await settle();
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('New task')).toBeNull();
+});
+
+test('news waits its turn behind a conflict, and the end of a sign-in takes every notice away', async () => {
+  render(
+    <>
+      <ConfirmHost />
+      <ToastHost />
+    </>,
+  );
+  const news = (title) => act(() => toast({ title, onPress() {} }));
+  news('Task changed by dispatcher');
+  news('New task');
+  expect(screen.getByText('Task changed by dispatcher')).toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(3000));
+  expect(screen.getByText('New task')).toBeOnTheScreen();
+
+  news('Another task');
+  let answer;
+  act(() => void (answer = confirm({ title: 'Sure?', confirmLabel: 'Yes' })));
+  act(dismissNotices);
+  await act(() => jest.advanceTimersByTimeAsync(3000));
+  expect(await answer).toBe(false);
+  expect(screen.queryByText(/task|Sure/)).toBeNull();
 });
 
 test('a screen that fails to draw can be tried again', () => {

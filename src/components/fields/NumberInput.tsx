@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { readNumber, writeNumber } from '../../../domain/numbers';
 import { deviceMarks } from '../../services/valueText';
@@ -6,26 +6,37 @@ import { TextField, type FieldProps } from '../ui';
 
 interface Props extends FieldProps {
   value: number | null;
+  /** Unreadable text from an earlier visit, shown in place of the value. */
+  unread?: string;
   onChange: (value: number | null) => void;
-  onProblem?: (problem: string | null) => void;
+  onProblem?: (problem: string | null, typed: string) => void;
+  onDone?: () => void;
 }
 
 // The decimal pad of iOS has no minus sign.
 const KEYPAD = Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' } as const);
+const JUST_BEGUN = /^[+-]?[.,]?$/;
 
-export function NumberInput({ value, onChange, onProblem, error, ...field }: Props) {
-  const [typed, setTyped] = useState<string | null>(null);
+export function NumberInput({ value, unread, onChange, onProblem, onDone, error, hint, ...field }: Props) {
+  const [entered, setEntered] = useState<string>();
+  const [focused, setFocused] = useState(false);
+  const before = useRef<{ value: number | null }>(undefined);
   const marks = deviceMarks();
   const stored = value === null ? '' : writeNumber(value, marks);
-  const reading = typed === null ? undefined : readNumber(typed, marks);
+  const typed = entered ?? unread;
+  const reading = typed === undefined ? undefined : readNumber(typed, marks);
   // What was typed stays, unless the value has since been changed elsewhere.
-  const text = typed !== null && (reading?.problem || reading?.value === value) ? typed : stored;
+  const text = typed !== undefined && (reading?.problem || reading?.value === value) ? typed : stored;
+  const problem = focused && JUST_BEGUN.test(text) ? undefined : reading?.problem;
 
   function change(next: string) {
-    setTyped(next);
     const read = readNumber(next, marks);
-    onProblem?.(read.problem ?? null);
+    before.current ??= { value };
+    setEntered(next);
+    onProblem?.(read.problem ?? null, next);
     if (read.problem === undefined) onChange(read.value);
+    // The "1,2" on the way to "1,2,3" was never meant, so the earlier value comes back.
+    else if (reading?.value === value && value !== before.current.value) onChange(before.current.value);
   }
 
   return (
@@ -33,11 +44,18 @@ export function NumberInput({ value, onChange, onProblem, error, ...field }: Pro
       {...field}
       value={text}
       onChangeText={change}
+      onFocus={() => setFocused(true)}
+      onBlur={() => {
+        before.current = undefined;
+        setFocused(false);
+        onDone?.();
+      }}
       keyboardType={KEYPAD}
+      enterKeyHint="done"
       autoCorrect={false}
       maxLength={40}
-      error={reading?.problem ?? error}
-      hint={stored && text !== stored ? `Understood as ${stored}` : undefined}
+      error={problem ?? error}
+      hint={stored && text !== stored && !reading?.problem ? `Understood as ${stored}` : hint}
     />
   );
 }

@@ -1,25 +1,34 @@
 import { LIMITS, type AttributeDef, type CustomFieldDef, type FieldValue } from '../../../domain';
-import { useRecord } from '../../hooks/workspace';
 import { DataObjectsField } from '../map/DataObjectsField';
-import { DateField, PickerField, TextField } from '../ui';
+import { DateField, TextField } from '../ui';
+import { ChoiceInput } from './ChoiceInput';
 import { NumberInput } from './NumberInput';
 
 interface Props {
   def: CustomFieldDef | AttributeDef;
   value: FieldValue;
+  /** Unreadable text from an earlier visit to a number field. */
+  unread?: string;
   /** Called with each value that is understood. */
   onChange: (value: FieldValue) => void;
   /** Why what is typed is not a value, or null once it is. A form must not save meanwhile. */
-  onProblem?: (problem: string | null) => void;
+  onProblem?: (problem: string | null, typed: string) => void;
+  /** A value was picked, or a typed field was left. */
+  onDone?: () => void;
+  hint?: string;
   error?: string;
   disabled?: boolean;
 }
 
 /** The control for a task field or a layer attribute, by its type. */
-export function ValueInput({ def, value, onChange, onProblem, error, disabled }: Props) {
-  const items = useRecord('directory', def.directoryId)?.items ?? [];
-  const field = { label: def.label, required: def.required, error, disabled };
+export function ValueInput({ def, value, unread, onChange, onProblem, onDone, ...shown }: Props) {
+  const field = { label: def.label, required: def.required, ...shown };
   const text = typeof value === 'string' && value !== '' ? value : null;
+
+  function pick(picked: FieldValue) {
+    onChange(picked);
+    onDone?.();
+  }
 
   switch (def.type) {
     case 'number':
@@ -27,40 +36,34 @@ export function ValueInput({ def, value, onChange, onProblem, error, disabled }:
         <NumberInput
           {...field}
           value={typeof value === 'number' ? value : null}
+          unread={unread}
           onChange={onChange}
           onProblem={onProblem}
+          onDone={onDone}
         />
       );
     case 'date':
-      return <DateField {...field} value={text} onChange={onChange} />;
+      return <DateField {...field} value={text} onChange={pick} />;
     case 'choice':
-      return (
-        <PickerField
-          {...field}
-          options={items.filter(({ active }) => active).map(({ id, label }) => ({ value: id, label }))}
-          value={text}
-          valueLabel={items.find(({ id }) => id === text)?.label ?? 'Unknown item'}
-          emptyHint="Ask an administrator to add items to this directory."
-          onChange={onChange}
-          onClear={() => onChange(null)}
-        />
-      );
+      return <ChoiceInput {...field} directoryId={def.directoryId} value={text} onChange={pick} />;
     case 'dataObjects':
       return (
         <DataObjectsField
           {...field}
           dataTableId={def.dataTableId ?? ''}
           value={Array.isArray(value) ? value : []}
-          onChange={onChange}
+          onChange={pick}
         />
       );
     case 'text':
       return (
         <TextField
           {...field}
+          grows
           value={String(value ?? '')}
           maxLength={LIMITS.textLength}
           onChangeText={(next) => onChange(next === '' ? null : next)}
+          onBlur={() => onDone?.()}
         />
       );
   }

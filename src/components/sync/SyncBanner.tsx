@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useLasting } from '../../hooks/useLasting';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { colors, sizes, space, tint } from '../../theme';
 import { Icon, Text, Touchable, type IconName } from '../ui';
@@ -8,8 +9,9 @@ import { Icon, Text, Touchable, type IconName } from '../ui';
 export function SyncBanner() {
   const navigation = useNavigation();
   const { offline, problem, storageFull, pendingText, noticeText } = useSyncSummary();
+  const waiting = useLasting(pendingText !== null);
   const connection = offline ? 'Offline' : problem && 'Not up to date';
-  const parts = [connection, pendingText, noticeText, storageFull && 'Storage full'].filter(
+  const parts = [connection, waiting && pendingText, noticeText, storageFull && 'Storage full'].filter(
     (part): part is string => !!part,
   );
   if (parts.length === 0) return null;

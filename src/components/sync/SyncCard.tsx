@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { useEngine, useSyncStatus } from '../../hooks/workspace';
-import { isWaiting } from '../../services/sync';
+import { isNotice, isWaiting } from '../../services/sync';
 import { colors, space } from '../../theme';
 import { formatAge } from '../../utils/dates';
 import { formatCount } from '../../utils/format';
@@ -33,8 +33,12 @@ export function SyncCard() {
   const { icon, color, title } = lookOf(summary);
 
   async function syncNow() {
-    if (await engine.syncNow()) return toast({ kind: 'success', title: 'Up to date' });
+    const before = engine.status.entries.filter(isNotice).length;
+    const finished = await engine.syncNow();
     const { pullProblem, entries } = engine.status;
+    // Work that was just overridden or refused has raised its own notice.
+    if (entries.filter(isNotice).length > before) return;
+    if (finished) return toast({ kind: 'success', title: 'Up to date' });
     const detail = pullProblem ?? entries.find(isWaiting)?.problem;
     toast({ kind: 'warning', title: 'Could not finish syncing', detail });
   }

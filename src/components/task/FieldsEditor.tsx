@@ -3,23 +3,25 @@ import { StyleSheet, View } from 'react-native';
 import type { CustomFieldValue } from '../../../domain';
 import { useList } from '../../hooks/workspace';
 import { colors, space } from '../../theme';
+import { compareNames } from '../../utils/text';
 import { ValueInput } from '../fields/ValueInput';
-import { IconButton, PickerSheet, Section, Text } from '../ui';
+import { IconButton, PickerSheet, Section, Text, type MarkPart } from '../ui';
 
 interface Props {
   fields: CustomFieldValue[];
+  mark: MarkPart;
   onChange: (fields: CustomFieldValue[]) => void;
   onProblem: (defId: string, problem: string | null) => void;
 }
 
 /** Chooses the fields that the worker is to fill in, and may fill some in for them. */
-export function FieldsEditor({ fields, onChange, onProblem }: Props) {
+export function FieldsEditor({ fields, mark, onChange, onProblem }: Props) {
   const defs = useList('fieldDef');
   const [picking, setPicking] = useState(false);
   const options = defs
     .filter(({ id }) => !fields.some(({ defId }) => defId === id))
     .map(({ id, label, required }) => ({ value: id, label, detail: required ? 'Required' : undefined }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .sort((a, b) => compareNames(a.label, b.label));
 
   return (
     <Section
@@ -32,10 +34,11 @@ export function FieldsEditor({ fields, onChange, onProblem }: Props) {
         const def = defs.find(({ id }) => id === defId);
         if (!def) return null;
         return (
-          <View key={defId} style={styles.row}>
+          <View key={defId} ref={mark(defId)} collapsable={false} style={styles.row}>
             <View style={styles.input}>
               <ValueInput
-                def={def}
+                def={{ ...def, required: false }}
+                hint={def.required ? 'The worker cannot complete the task while this is empty.' : undefined}
                 value={value}
                 onChange={(next) =>
                   onChange(fields.map((each) => (each.defId === defId ? { defId, value: next } : each)))

@@ -1,45 +1,54 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { STATUS_LABELS, canDispatch, isClosed, isOverdue, type Task } from '../../../domain';
+import { STATUS_LABELS, canDispatch, isOverdue, type Task } from '../../../domain';
+import { useLasting } from '../../hooks/useLasting';
 import { useNow } from '../../hooks/useNow';
+import { useUnsent } from '../../hooks/useUnsent';
 import { useMe, useRecord } from '../../hooks/workspace';
-import { colors, space, statusColors } from '../../theme';
-import { formatDateTime } from '../../utils/dates';
+import { dueText } from '../../services/taskText';
+import { space, statusColors } from '../../theme';
+import { formatDateTime, toDayString } from '../../utils/dates';
 import { formatCoordinates } from '../../utils/format';
 import { ServiceObjectRow } from '../map/ServiceObjectRow';
 import { Badge, Callout, Card, InfoRow, Section, Text } from '../ui';
+import { OVERDUE, UNSENT, deliveryMark } from './marks';
 import { PRIORITY_LABELS } from './priorityLabels';
 
-function Delivery({ task }: { task: Task }) {
-  if (!task.deliveredAt) {
-    return isClosed(task) ? null : (
-      <Badge label="Not on the phone yet" icon="cellphone-off" color={colors.warning} />
-    );
-  }
-  return <Badge label={`Delivered ${formatDateTime(task.deliveredAt)}`} icon="check-all" />;
-}
-
 /** What the task is, and where and when it is to be done. */
-export function TaskSummary({ task }: { task: Task }) {
+export const TaskSummary = memo(function TaskSummary({ task }: { task: Task }) {
   const navigation = useNavigation();
-  const me = useMe();
+  const dispatches = canDispatch(useMe());
   const assignee = useRecord('user', task.assigneeId);
-  const overdue = isOverdue(task, useNow());
+  const now = useNow();
+  const overdue = isOverdue(task, now);
+  const unsent = useLasting(useUnsent(task.id));
+  const delivery = dispatches && deliveryMark(task, toDayString(now));
+  const reassign = {
+    label: 'Reassign',
+    onPress: () => navigation.navigate('TaskEditor', { taskId: task.id }),
+  };
   return (
     <>
-      <Card stripe={statusColors[task.status]} contentStyle={styles.head}>
-        <Text role="heading" variant="title" selectable>
-          {task.title}
-        </Text>
+      <Card stripe={statusColors[task.status]}>
         <View style={styles.badges}>
           <Badge label={STATUS_LABELS[task.status]} color={statusColors[task.status]} testID="task-status" />
-          {overdue && <Badge label="Overdue" icon="clock-alert-outline" color={colors.error} />}
-          {canDispatch(me) && <Delivery task={task} />}
+          {overdue && <Badge {...OVERDUE} />}
+          <View style={styles.gap} />
+          {unsent ? <Badge {...UNSENT} /> : delivery && <Badge {...delivery} />}
         </View>
+        <Text role="heading" aria-level={1} variant="title" selectable>
+          {task.title}
+        </Text>
         {task.description ? <Text selectable>{task.description}</Text> : null}
       </Card>
       {task.status === 'rejected' && (
-        <Callout kind="warning" title="Reason for rejecting" message={task.rejectReason ?? ''} />
+        <Callout
+          kind="warning"
+          title="Reason for rejecting"
+          message={task.rejectReason ?? ''}
+          action={dispatches ? reassign : undefined}
+        />
       )}
       <Section title="Details" gap={0}>
         {task.address ? <InfoRow label="Address" value={task.address} /> : null}
@@ -52,19 +61,21 @@ export function TaskSummary({ task }: { task: Task }) {
           />
         )}
         {task.serviceObjectId && <ServiceObjectRow objectId={task.serviceObjectId} />}
-        <InfoRow label="Due" value={formatDateTime(task.dueAt)} tone={overdue ? 'error' : undefined} />
+        {dispatches && <InfoRow label="Assigned to" value={assignee?.name ?? 'Unknown'} />}
+        <InfoRow label="Due" value={dueText(task.dueAt)} tone={overdue ? 'error' : undefined} />
+        {task.completedAt && <InfoRow label="Completed" value={formatDateTime(task.completedAt)} />}
         <InfoRow
           label="Priority"
           value={PRIORITY_LABELS[task.priority]}
           tone={task.priority === 'high' ? 'error' : undefined}
+          last
         />
-        <InfoRow label="Assigned to" value={assignee?.name ?? 'Unknown'} last />
       </Section>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  head: { gap: space.sm },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  gap: { flexGrow: 1 },
 });

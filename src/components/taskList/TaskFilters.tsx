@@ -4,7 +4,7 @@ import { STATUS_LABELS } from '../../../domain';
 import { STATUS_ORDER, type TaskFilter, type TaskGroups } from '../../services/taskList';
 import { space } from '../../theme';
 import { formatDayRange } from '../../utils/dates';
-import { Chip, ChipRow, DateRangeDialog, SearchBox, useWideLayout } from '../ui';
+import { Chip, ChipRow, DateRangeDialog, useWideLayout } from '../ui';
 import { AssigneeChip } from './AssigneeChip';
 
 interface Props {
@@ -27,15 +27,7 @@ export function TaskFilters({ filter, onChange, groups, board }: Props) {
   const range = typeof filter.due === 'object' ? filter.due : null;
   const statuses = STATUS_ORDER.filter((status) => groups[status].length > 0 || status === filter.status);
   return (
-    <View style={styles.filters}>
-      {board && (
-        <SearchBox
-          label="Search tasks"
-          value={filter.query}
-          onChangeText={(query) => onChange({ query })}
-          style={styles.search}
-        />
-      )}
+    <View style={wrap && styles.spread}>
       <ChipRow role="radiogroup" label="Filter by status" inset={space.md} wrap={wrap}>
         <Chip role="radio" label="All" selected={!filter.status} onPress={() => onChange({ status: null })} />
         {statuses.map((status) => (
@@ -81,6 +73,5 @@ export function TaskFilters({ filter, onChange, groups, board }: Props) {
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: space.sm, paddingBottom: space.xs },
-  search: { marginHorizontal: space.md },
+  spread: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, sizes, space } from '../../theme';
+import { formatAmount } from '../../utils/format';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -28,13 +29,15 @@ export function Chip({ label, onPress, selected, icon, count, disabled, testID, 
       disabled={disabled}
       onPress={onPress}
       testID={testID}
-      style={[styles.chip, selected && styles.selected, disabled && styles.disabled]}
+      style={[styles.target, disabled && styles.disabled]}
     >
-      {icon && <Icon name={icon} size={18} color={ink} />}
-      <Text variant="label" color={ink} style={styles.label}>
-        {label}
-      </Text>
-      {count !== undefined && <Text color={selected ? ink : colors.textMuted}>{count}</Text>}
+      <View style={[styles.chip, selected && styles.selected]}>
+        {icon && <Icon name={icon} size={18} color={ink} />}
+        <Text variant="label" color={ink} style={styles.label}>
+          {label}
+        </Text>
+        {count !== undefined && <Text color={selected ? ink : colors.textMuted}>{formatAmount(count)}</Text>}
+      </View>
     </Touchable>
   );
 }
@@ -74,13 +77,15 @@ export function ChipRow({ children, wrap, inset = 0, label, role = 'group', styl
 }
 
 const styles = StyleSheet.create({
+  // The pill is drawn a little smaller than what a thumb can hit.
+  target: { minWidth: sizes.touch, maxWidth: '100%', paddingVertical: space.xs / 2 + 1 },
   chip: {
-    minHeight: sizes.touch,
-    maxWidth: '100%',
+    minHeight: sizes.touch - 6,
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs + 2,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.md - 2,
     paddingVertical: space.xs,
     borderRadius: sizes.touch / 2,
     borderWidth: 1,
@@ -90,7 +95,7 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   disabled: { opacity: 0.6 },
   label: { flexShrink: 1 },
-  row: { flexDirection: 'row', gap: space.sm, paddingVertical: space.xs },
-  wrap: { flexWrap: 'wrap' },
+  row: { flexDirection: 'row', columnGap: space.sm },
+  wrap: { flexWrap: 'wrap', maxWidth: '100%' },
   scroll: { flexGrow: 0, flexShrink: 0 },
 });

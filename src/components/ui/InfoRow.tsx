@@ -18,21 +18,26 @@ interface Props {
   testID?: string;
 }
 
+/** Text longer than this reads better beneath its label than squeezed beside it. */
+const SHORT_TEXT = 32;
+
 export function InfoRow({ label, value, tone, onPress, icon = 'chevron-right', last, testID }: Props) {
   const isText = typeof value === 'string' || typeof value === 'number';
-  const row = [styles.row, !last && styles.ruled];
+  const stacked =
+    !onPress && typeof value === 'string' && (value.length > SHORT_TEXT || value.includes('\n'));
+  const row = [styles.row, stacked && styles.stacked, !last && styles.ruled];
   const content = (
     <>
-      <Text tone="muted" style={styles.label}>
+      <Text tone="muted" style={!stacked && styles.label}>
         {label}
       </Text>
-      <View style={styles.value}>
+      <View style={!stacked && styles.value}>
         {isText ? (
           <Text
-            variant="label"
+            variant={stacked || tone === 'muted' ? 'body' : 'label'}
             tone={tone ?? (onPress ? 'primary' : 'default')}
             selectable={!onPress}
-            style={styles.text}
+            style={!stacked && styles.text}
           >
             {value}
           </Text>
@@ -67,6 +72,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingVertical: space.sm,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: space.xs / 2 },
   ruled: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
   label: { maxWidth: '45%' },
   value: { flex: 1, alignItems: 'flex-end' },

@@ -21,7 +21,7 @@ interface Props {
   scroll?: boolean;
   /** For a screen with nothing above it, which must clear the status bar itself. */
   topInset?: boolean;
-  maxWidth?: number;
+  maxWidth?: number | '100%';
   refreshControl?: ScrollViewProps['refreshControl'];
   style?: StyleProp<ViewStyle>;
   contentStyle?: StyleProp<ViewStyle>;
@@ -87,7 +87,7 @@ export function Page({
         )}
         {actions ? (
           <View style={[styles.bar, { paddingBottom: bottom }]}>
-            <View style={[column, styles.actions]}>{actions}</View>
+            <View style={[styles.column, styles.actions]}>{actions}</View>
           </View>
         ) : null}
       </KeyboardAvoidingView>
@@ -102,6 +102,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: space.md, gap: space.md },
   bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border },
   actions: {
+    maxWidth: sizes.readable,
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: space.sm,

@@ -1,5 +1,5 @@
 import { useState, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors } from '../../theme';
 import { IconButton } from './IconButton';
 import { inputStyles } from './inputStyles';
@@ -8,8 +8,13 @@ import { Labeled, type FieldProps } from './Labeled';
 interface Props extends FieldProps, Omit<TextInputProps, 'style' | 'secureTextEntry' | 'editable'> {
   /** Hides the text, with a button that reveals it. */
   secure?: boolean;
+  /** One line high at first, and taller as the text wraps. */
+  grows?: boolean;
   ref?: Ref<TextInput>;
 }
+
+// A phone grows a multiline input by itself, and would take `rows` as its greatest height.
+const GROWING = { multiline: true, ...(Platform.OS === 'web' && { rows: 1 }) };
 
 export function TextField({
   label,
@@ -18,6 +23,7 @@ export function TextField({
   error,
   disabled,
   secure,
+  grows,
   onFocus,
   onBlur,
   ...input
@@ -43,6 +49,7 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           maxFontSizeMultiplier={2}
           {...(secure && { secureTextEntry: !revealed, autoCapitalize: 'none', autoCorrect: false })}
+          {...(grows && GROWING)}
           {...input}
           onFocus={(event) => {
             setFocused(true);
@@ -52,7 +59,11 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[inputStyles.text, input.multiline && styles.multiline]}
+          style={[
+            inputStyles.text,
+            input.multiline && styles.multiline,
+            (grows || input.multiline) && styles.growing,
+          ]}
         />
         {secure && (
           <IconButton
@@ -67,4 +78,7 @@ export function TextField({
   );
 }
 
-const styles = StyleSheet.create({ multiline: { minHeight: 96, maxHeight: 220, textAlignVertical: 'top' } });
+const styles = StyleSheet.create({
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  growing: { maxHeight: 220, ...(Platform.OS === 'web' && { fieldSizing: 'content' }) },
+});

@@ -26,6 +26,8 @@ function answer(confirmed: boolean) {
   useQuestion.setState({ question: null });
 }
 
+export const dismissQuestion = (): void => answer(false);
+
 /** True only if the user presses the confirming button. A newer question cancels an open one. */
 export function confirm(question: Question): Promise<boolean> {
   answer(false);

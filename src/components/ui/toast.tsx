@@ -1,9 +1,11 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { colors, shadows, sizes, space } from '../../theme';
 import { NOTICE_ICONS, type NoticeKind } from './Callout';
 import { Card } from './Card';
+import { dismissQuestion } from './confirm';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -14,11 +16,41 @@ interface Notice {
   onPress?: () => void;
 }
 
-/** Shows a short notice at the top. A tap dismisses it; trouble stays up longer. */
+const READING_MS = 3_000;
+/** Clears the tab bar and a page's buttons. */
+const BAR_ROOM = 84;
+
+/** News that leads somewhere, such as a conflict, gets time to be read before the next piece replaces it. */
+let reading: { timer: ReturnType<typeof setTimeout>; next?: Notice } | undefined;
+
+function stopReading(): Notice | undefined {
+  const next = reading?.next;
+  clearTimeout(reading?.timer);
+  reading = undefined;
+  return next;
+}
+
+function showNext(): void {
+  const next = stopReading();
+  if (next) toast(next);
+}
+
+/** Shows a short notice. A tap dismisses it; trouble stays up longer. */
 export function toast(notice: Notice): void {
+  if (notice.onPress && reading) return void (reading.next = notice);
+  if (notice.onPress) reading = { timer: setTimeout(showNext, READING_MS) };
   const calm = notice.kind !== 'error' && notice.kind !== 'warning' && !notice.onPress;
-  Toast.show({ type: 'notice', props: notice, visibilityTime: calm ? 3000 : 7000 });
+  // At the bottom it hides neither the back button nor the banner, but a keyboard would hide it there.
+  const position = Keyboard.isVisible() ? 'top' : 'bottom';
+  Toast.show({ type: 'notice', props: notice, position, visibilityTime: calm ? READING_MS : 7_000 });
   AccessibilityInfo.announceForAccessibility([notice.title, notice.detail].filter(Boolean).join('. '));
+}
+
+/** Takes away the toast and answers an open question with no, as when a sign-in ends. */
+export function dismissNotices(): void {
+  stopReading();
+  Toast.hide();
+  dismissQuestion();
 }
 
 function NoticeCard({ props, isVisible, hide }: ToastConfigParams<Notice>) {
@@ -33,6 +65,7 @@ function NoticeCard({ props, isVisible, hide }: ToastConfigParams<Notice>) {
         contentStyle={styles.row}
         onPress={() => {
           hide();
+          showNext();
           onPress?.();
         }}
       >
@@ -55,7 +88,17 @@ const config = { notice: (params: ToastConfigParams<Notice>) => <NoticeCard {...
 
 /** Mount once, last at the root, inside the safe area provider. */
 export function ToastHost() {
-  return <Toast config={config} type="notice" topOffset={useSafeAreaInsets().top + space.sm} />;
+  const { top, bottom } = useSafeAreaInsets();
+  useEffect(() => () => void stopReading(), []);
+  return (
+    <Toast
+      config={config}
+      type="notice"
+      position="bottom"
+      topOffset={top + space.sm}
+      bottomOffset={bottom + BAR_ROOM}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -18,5 +18,5 @@ export const taskRoutes: RouteDefs<TaskParams> = {
     path: 'edit-task/:taskId?',
     allowed: canDispatch,
   },
-  Uploads: { component: Uploads, title: 'Uploads', path: 'uploads' },
+  Uploads: { component: Uploads, title: 'Uploads', path: 'uploads', noBanner: true },
 };

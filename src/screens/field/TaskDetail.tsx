@@ -1,20 +1,24 @@
-import { useRef, useState } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { memo, useState } from 'react';
+import { View } from 'react-native';
 import { isActive, missingFields, movesFor, type Task, type TaskStatus } from '../../../domain';
 import { MediaSection } from '../../components/media/MediaSection';
 import { DispatcherActions } from '../../components/task/DispatcherActions';
 import { RejectDialog } from '../../components/task/RejectDialog';
-import { TaskField } from '../../components/task/TaskField';
+import { TaskFields } from '../../components/task/TaskFields';
 import { TaskHistory } from '../../components/task/TaskHistory';
 import { TaskSummary } from '../../components/task/TaskSummary';
 import { TaskUnavailable } from '../../components/task/TaskUnavailable';
-import { Button, Callout, Page, Section, toast } from '../../components/ui';
+import { WorkActions } from '../../components/task/WorkActions';
+import { Columns, Page, toast, useReveal } from '../../components/ui';
 import { useFieldDrafts } from '../../hooks/useFieldDrafts';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useEngine, useMe, useRecord } from '../../hooks/workspace';
 import { useParams } from '../../navigation/params';
 import { messageOf } from '../../services/api';
-import { space } from '../../theme';
+import { savedHint } from '../../services/taskText';
+import { sizes } from '../../theme';
+
+// A keystroke redraws the fields, and not the thumbnails.
+const Media = memo(MediaSection);
 
 export function TaskDetail() {
   const task = useRecord('task', useParams<'TaskDetail'>().taskId);
@@ -23,101 +27,74 @@ export function TaskDetail() {
 
 function OpenTask({ task }: { task: Task }) {
   const me = useMe();
-  const { writes, records } = useEngine();
-  const { fields, change, flush, failure } = useFieldDrafts(task);
-  useLeaveGuard(failure !== null);
+  const engine = useEngine();
+  const drafts = useFieldDrafts(task);
+  const { page, content, mark, reveal } = useReveal();
   const [demanded, setDemanded] = useState(false);
   const [rejecting, setRejecting] = useState(false);
-  const page = useRef<ScrollView>(null);
-  const tops = useRef({ section: 0, fields: new Map<string, number>() });
-  const unreadable = useRef(new Set<string>());
-  const moves = movesFor(me, task);
   const working = task.assigneeId === me.id && isActive(task);
+  const dispatching = movesFor(me, task).includes('cancelled');
 
-  function noteProblem(defId: string, problem: string | null) {
-    if (!problem) return void unreadable.current.delete(defId);
-    unreadable.current.add(defId);
-    // Otherwise the "1,2" on the way to "1,2,3" would stay saved as if it were meant.
-    change(defId, null);
+  /** Marks and shows the fields that stand in the way of Complete. Returns whether there are any. */
+  function showBlockers(): boolean {
+    const findDef = (id: string) => engine.records.get('fieldDef', id);
+    const missing = missingFields(drafts, findDef);
+    const blockers = drafts.fields.flatMap(({ defId, unread }) => {
+      const def = findDef(defId);
+      const unreadable = unread !== undefined && def?.type === 'number' && !def.deleted;
+      return def && (unreadable || missing.includes(def)) ? def : [];
+    });
+    if (!blockers[0]) return false;
+    setDemanded(true);
+    reveal(blockers[0].id);
+    const detail = blockers.map(({ label }) => label).join(', ');
+    toast({ kind: 'warning', title: 'Fill in the marked fields first', detail });
+    return true;
   }
 
   async function move(status: TaskStatus) {
-    if (!(await flush())) return;
-    await writes
-      .update('task', task, { status })
-      .catch((error: unknown) =>
-        toast({ kind: 'error', title: 'Status not changed', detail: messageOf(error) }),
-      );
+    if (status === 'done' && showBlockers()) return;
+    const title = status === 'done' ? 'Task not completed' : 'Status not changed';
+    if (!(await drafts.commit()))
+      return toast({ kind: 'error', title, detail: 'A field could not be saved. Try it again first.' });
+    try {
+      await engine.writes.update('task', task, { status });
+      if (status === 'done')
+        toast({ kind: 'success', title: 'Task completed', detail: savedHint(engine.status) });
+    } catch (error) {
+      toast({ kind: 'error', title, detail: messageOf(error) });
+    }
   }
 
-  async function complete() {
-    const findDef = (id: string) => records.get('fieldDef', id);
-    const missing = missingFields({ fields }, findDef).map(({ id }) => id);
-    const blocking = fields.filter(({ defId }) => missing.includes(defId) || unreadable.current.has(defId));
-    if (!blocking[0]) return move('done');
-    setDemanded(true);
-    const { section, fields: within } = tops.current;
-    page.current?.scrollTo({ y: section + (within.get(blocking[0].defId) ?? 0) });
-    const detail = blocking.map(({ defId }) => findDef(defId)?.label).join(', ');
-    toast({ kind: 'warning', title: 'Fill in the marked fields first', detail });
+  async function reject(rejectReason: string) {
+    await drafts.commit();
+    await engine.writes.update('task', task, { status: 'rejected', rejectReason });
   }
 
-  const office = moves.includes('cancelled') && (
-    <DispatcherActions taskId={task.id} onCancel={() => move('cancelled')} />
-  );
+  const office = dispatching && <DispatcherActions taskId={task.id} onCancel={() => move('cancelled')} />;
   const work = working && (
-    <>
-      {moves.includes('rejected') && (
-        <Button grow label="Reject" variant="danger" onPress={() => setRejecting(true)} />
-      )}
-      {moves.includes('accepted') && (
-        <Button grow label="Accept" icon="check" onPress={() => move('accepted')} />
-      )}
-      {moves.includes('inProgress') && (
-        <Button grow label="Start" icon="play" onPress={() => move('inProgress')} />
-      )}
-      {moves.includes('done') && (
-        <Button grow label="Complete" icon="check-circle-outline" onPress={complete} />
-      )}
-    </>
+    <WorkActions status={task.status} onMove={move} onReject={() => setRejecting(true)} />
   );
 
   return (
-    <Page ref={page} actions={work || office}>
-      <TaskSummary task={task} />
-      {fields.length > 0 && (
-        <View onLayout={({ nativeEvent }) => void (tops.current.section = nativeEvent.layout.y)}>
-          <Section title="Task fields" gap={space.md}>
-            {failure && (
-              <Callout kind="error" message={failure} action={{ label: 'Try again', onPress: flush }} />
-            )}
-            {fields.map((field) => (
-              <View
-                key={field.defId}
-                onLayout={({ nativeEvent }) =>
-                  void tops.current.fields.set(field.defId, nativeEvent.layout.y)
-                }
-              >
-                <TaskField
-                  field={field}
-                  editable={working}
-                  demanded={demanded}
-                  onChange={(value) => change(field.defId, value)}
-                  onProblem={(problem) => noteProblem(field.defId, problem)}
-                />
-              </View>
-            ))}
-          </Section>
-        </View>
-      )}
-      <MediaSection task={task} />
-      <TaskHistory task={task} />
-      {work && office ? <View>{office}</View> : null}
-      <RejectDialog
-        visible={rejecting}
-        onReject={(rejectReason) => writes.update('task', task, { status: 'rejected', rejectReason })}
-        onClose={() => setRejecting(false)}
+    <Page ref={page} maxWidth={sizes.spread} actions={work || office}>
+      <Columns
+        ref={content}
+        first={
+          <>
+            <TaskSummary task={task} />
+            <TaskFields drafts={drafts} editable={working} demanded={demanded} mark={mark} />
+          </>
+        }
+        second={
+          <>
+            <Media task={task} />
+            <TaskHistory task={task} />
+            {work && office && <View>{office}</View>}
+          </>
+        }
       />
+      <RejectDialog visible={rejecting} onReject={reject} onClose={() => setRejecting(false)} />
     </Page>
   );
 }
