@@ -6,6 +6,7 @@ import type { Bbox } from '../../../domain';
 import { useBaseStyle } from '../../hooks/useBaseStyle';
 import { hitsAt, placeOfTap } from '../../services/map/hits';
 import { FIT_PADDING, WORLD, type MapSource } from '../../services/map/scene';
+import { throughStoredTiles } from '../../services/offline/tileProtocol';
 import { colors } from '../../theme';
 import { EmptyState } from '../ui';
 import { BaseMapNotes } from './BaseMapNotes';
@@ -18,6 +19,7 @@ function createMap(container: HTMLElement): Map | null {
       container,
       ...WORLD,
       attributionControl: false,
+      transformRequest: throughStoredTiles,
       dragRotate: false,
       touchPitch: false,
     });

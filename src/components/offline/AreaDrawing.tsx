@@ -1,10 +1,17 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isActive, type Bbox, type LatLng, type Layer } from '../../../domain';
-import { useLayerSources } from '../../hooks/useLayerObjects';
+import { isActive, type Bbox, type LatLng } from '../../../domain';
+import { useLayerSources, useMapLayers } from '../../hooks/useLayerObjects';
 import { useOwnPosition } from '../../hooks/useOwnPosition';
 import { useList, useRecords } from '../../hooks/workspace';
-import { markSource, taskSource, viewOf, viewOfObjects, viewOfWork } from '../../services/map/scene';
+import {
+  markSource,
+  taskSource,
+  viewOf,
+  viewOfObjects,
+  viewOfWork,
+  type Viewpoint,
+} from '../../services/map/scene';
 import {
   bboxOf,
   cornersOf,
@@ -19,22 +26,29 @@ import { MapCanvas } from '../map/MapCanvas';
 import { Button } from '../ui';
 
 interface Props {
-  layers: readonly Layer[];
+  hiddenLayerIds: readonly string[];
   corners: readonly LatLng[];
   onChange: (corners: readonly LatLng[]) => void;
 }
 
 /** The map on which a rectangle is drawn. It opens on the user's work. */
-export function AreaDrawing({ layers, corners, onChange }: Props) {
+export function AreaDrawing({ hiddenLayerIds, corners, onChange }: Props) {
+  const layers = useMapLayers();
   const tasks = useList('task');
   const objects = useRecords((records) => records.all('object'));
-  const { locate } = useOwnPosition();
-  const [view, setView] = useState(
-    () => viewOfWork(tasks.filter(isActive), []) ?? viewOfObjects(objects, layers),
-  );
-  const [visible] = useState<Bbox | null>(null);
+  const { position, locate } = useOwnPosition();
+  const [view, setView] = useState<Viewpoint | null>(null);
+  const [visible, setVisible] = useState<Bbox | null>(null);
 
-  const layerSources = useLayerSources(layers);
+  if (!view && corners.length === 0) {
+    const opening =
+      viewOfWork(tasks.filter(isActive), []) ??
+      viewOfObjects(objects, layers) ??
+      (position && viewOf(position));
+    if (opening) setView(opening);
+  }
+
+  const layerSources = useLayerSources(layers, hiddenLayerIds);
   const pins = useMemo(() => taskSource(tasks.filter(isActive)), [tasks]);
   const sources = useMemo(() => {
     const bbox = bboxOf(corners);
@@ -51,7 +65,8 @@ export function AreaDrawing({ layers, corners, onChange }: Props) {
       <MapCanvas
         sources={sources}
         view={view}
-        onPress={(_hit, place) => onChange(withTap(corners, place))}
+        onPress={(_hits, place) => onChange(withTap(corners, place))}
+        onBounds={setVisible}
       />
       <View style={styles.tools}>
         {corners.length > 0 ? (

@@ -5,9 +5,9 @@ import type { LatLng } from '../../../domain';
 import { AreaDrawing } from '../../components/offline/AreaDrawing';
 import { MapAndPanel } from '../../components/offline/MapAndPanel';
 import { Button, Callout, ChoiceChips, Text } from '../../components/ui';
-import { useLayerObjects } from '../../hooks/useLayerObjects';
+import { useLayerObjects, useMapLayers } from '../../hooks/useLayerObjects';
 import { useBaseMap, useOfflineAreas } from '../../hooks/useOfflineAreas';
-import { useEngine, useList } from '../../hooks/workspace';
+import { useEngine } from '../../hooks/workspace';
 import { messageOf } from '../../services/api';
 import { addArea } from '../../services/offline';
 import { bboxOf, formatExtent } from '../../services/offline/rectangle';
@@ -23,7 +23,7 @@ export function NewOfflineArea() {
   const engine = useEngine();
   const { areas } = useOfflineAreas();
   const { value: baseMap, failure: unreachable, retry } = useBaseMap();
-  const allLayers = useList('layer');
+  const allLayers = useMapLayers();
   const [corners, setCorners] = useState<readonly LatLng[]>([]);
   const [leftOut, setLeftOut] = useState<readonly string[]>([]);
   const [failure, setFailure] = useState<string | null>(null);
@@ -54,7 +54,7 @@ export function NewOfflineArea() {
 
   return (
     <MapAndPanel
-      map={<AreaDrawing layers={layers} corners={corners} onChange={setCorners} />}
+      map={<AreaDrawing hiddenLayerIds={leftOut} corners={corners} onChange={setCorners} />}
       mapShare={1.2}
       actions={<Button grow icon="download" label="Download" disabled={!ready} onPress={start} />}
     >

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { createApi } from '../api';
-import { serverUrl } from '../device/serverUrl';
+import { styleUrl } from '../map/baseMap';
 import type { TileSource } from './tiles';
 
 /** What the server's map style is made of. With no `sources`, the server has no base map. */
 export interface BaseMap {
-  styleUrl: string;
   sources: TileSource[];
   /** The files besides tiles and sprites that the style cannot be drawn without. */
   documents: string[];
@@ -60,16 +59,14 @@ async function tileSourcesOf(source: z.infer<typeof sourceSchema>): Promise<Tile
 }
 
 export async function fetchBaseMap(): Promise<BaseMap> {
-  const styleUrl = `${serverUrl()}/map/style.json`;
-  const { sprite = [], ...style } = await read(styleSchema, styleUrl);
+  const { sprite = [], ...style } = await read(styleSchema, styleUrl());
   const listed = Object.values(style.sources);
   const sources = (await Promise.all(listed.map(tileSourcesOf))).flat();
   const fromMapbox = sources.some(({ templates }) => templates.some((url) => MAPBOX_HOST.test(url)));
   return {
-    styleUrl,
     sources,
     documents: [
-      styleUrl,
+      styleUrl(),
       ...listed.flatMap(({ url, data }) => url ?? (typeof data === 'string' ? data : [])),
     ],
     sprites: typeof sprite === 'string' ? [sprite] : sprite.map(({ url }) => url),

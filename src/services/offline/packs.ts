@@ -1,5 +1,6 @@
 import { OfflineManager, type OfflinePack } from '@maplibre/maplibre-react-native';
 import { Paths } from 'expo-file-system';
+import { styleUrl } from '../map/baseMap';
 import { RESERVED_BYTES, pause, storageFull, tilesUnreachable, type PackJob } from './packJob';
 import { SAVED_ZOOM } from './tiles';
 
@@ -16,10 +17,10 @@ function checkSpace(): void {
   if (Paths.availableDiskSpace < RESERVED_BYTES) throw storageFull();
 }
 
-async function startPack({ areaId, bbox, baseMap }: PackJob): Promise<OfflinePack> {
+async function startPack({ areaId, bbox }: PackJob): Promise<OfflinePack> {
   const begun = await packOf(areaId);
   if (begun) return begun.resume().then(() => begun);
-  const region = { mapStyle: baseMap.styleUrl, bounds: bbox, minZoom: 0, maxZoom: SAVED_ZOOM };
+  const region = { mapStyle: styleUrl(), bounds: bbox, minZoom: 0, maxZoom: SAVED_ZOOM };
   // Progress events are throttled and may skip the last step, so the status is polled.
   const ignore = () => undefined;
   const pack = await OfflineManager.createPack({ ...region, metadata: { areaId } }, ignore, ignore);

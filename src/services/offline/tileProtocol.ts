@@ -3,7 +3,7 @@ import { browserTiles } from './browserTiles';
 
 const SCHEME = 'stored';
 /** How long a style's newer version is waited for, before the saved one is drawn. */
-const PATIENCE_MS = 2_000;
+const PATIENCE_MS = 1_500;
 
 async function fetchData(url: string, signal: AbortSignal): Promise<ArrayBuffer> {
   const reply = await fetch(url, { signal });

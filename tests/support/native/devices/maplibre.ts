@@ -20,6 +20,7 @@ jest.mock('@maplibre/maplibre-react-native', () => {
 
   return {
     mapRig,
+    OfflineManager: require('../offlinePacks').OfflineManager,
     Map: function Map({ ref, ...props }) {
       const [sources] = React.useState(() => new global.Map());
       React.useImperativeHandle(ref, () => ({
