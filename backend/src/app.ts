@@ -2,7 +2,7 @@ import compression from 'compression';
 import express, { type Express } from 'express';
 import { Refusal } from '../../domain';
 import { answerErrors } from './middleware/errors';
-import { protect } from './middleware/protect';
+import { apiHeaders, pageHeaders } from './middleware/protect';
 import { appLinkRoutes } from './routes/appLinks';
 import { authRoutes } from './routes/auth';
 import { healthRoutes } from './routes/health';
@@ -16,7 +16,6 @@ import { webRoutes } from './routes/web';
 import type { Backend } from './services/backend';
 
 const ROUTES = [
-  syncRoutes,
   healthRoutes,
   authRoutes,
   userRoutes,
@@ -33,8 +32,9 @@ export function createApp(backend: Backend): Express {
     .disable('x-powered-by')
     .disable('etag')
     .set('trust proxy', backend.settings.trustProxy ?? false)
-    .use(protect(backend))
-    .use(compression())
+    .use(apiHeaders(backend), compression())
+    .use(syncRoutes(backend))
+    .use(pageHeaders(backend))
     .use(ROUTES.map((routes) => routes(backend)))
     .use(() => {
       throw new Refusal('not_found', 'There is no such route.');

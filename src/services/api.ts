@@ -52,6 +52,7 @@ export function createApi({ baseUrl, token, onRefusal, defaults }: ApiOptions): 
     timeout: TIMEOUT_MS,
     ...defaults,
   });
+  http.defaults.headers.common.Accept = 'application/json';
   if (token) http.defaults.headers.common.Authorization = `Bearer ${token}`;
   http.interceptors.response.use(undefined, (error: unknown) => {
     const failure = closed ? noSignal() : failureOf(error);

@@ -43,5 +43,3 @@ export function pageHeaders({ settings }: Backend): RequestHandler {
     strictTransportSecurity: { includeSubDomains: false },
   });
 }
-
-export const protect = (backend: Backend): RequestHandler[] => [...apiHeaders(backend), pageHeaders(backend)];

@@ -63,10 +63,12 @@ export class Cache {
 
   /** Loads kind by kind, newest first, pausing after each batch so that tasks show before the rest is read. */
   async *loadRecords(storageKeys: readonly string[]): AsyncGenerator<Kind> {
-    const present = new Set(storageKeys);
+    // Only an interrupted flush leaves chunks that the mark does not count.
+    const uncounted = this.stored?.ahead ? storageKeys : [];
+    const present = new Set(uncounted);
     for (const shelf of this.stored ? Object.values(this.shelves) : []) {
       const prefix = shelf.keyOf(0).slice(0, -1);
-      const found = storageKeys
+      const found = uncounted
         .filter((key) => key.startsWith(prefix))
         .map((key) => Number(key.slice(prefix.length)) + 1);
       const expected = this.stored?.chunks[shelf.kind] ?? 0;
