@@ -1,42 +1,39 @@
-import { rm } from 'node:fs/promises';
-import path from 'node:path';
-import { Router, type Request, type Response } from 'express';
-import multer, { MulterError } from 'multer';
-import { v4 as uuid } from 'uuid';
-import { LIMITS, Refusal } from '../../../domain';
+import { Router, type Response } from 'express';
 import { callerOf } from '../middleware/authenticate';
+import { withUpload } from '../middleware/upload';
 import type { Backend } from '../services/backend';
 import { callerOfGrant, findMediaFile, grantFor, thumbnailOf } from '../services/media/access';
-import { incomingFolder, tooLarge } from '../services/media/files';
 import { receiveMedia } from '../services/media/receive';
 
-const FORM_LIMITS = { fileSize: LIMITS.videoBytes, files: 1, fields: 20, fieldSize: 1_000 };
-const NO_SNIFF = { 'X-Content-Type-Options': 'nosniff' };
+type SendError = NodeJS.ErrnoException & { status?: number; headers?: Record<string, string> };
 
-/** Only a broken limit is a final answer: after a cut connection or a full disk, the phone must resend. */
-function streamTo(file: string, request: Request, response: Response): Promise<void> {
-  const storage = multer.diskStorage({
-    destination: (_request, _part, done) => done(null, path.dirname(file)),
-    filename: (_request, _part, done) => done(null, path.basename(file)),
-  });
-  return new Promise((resolve, reject) => {
-    multer({ storage, limits: FORM_LIMITS }).single('file')(request, response, (error?: unknown) => {
-      if (!error) resolve();
-      else if (!(error instanceof MulterError)) reject(error);
-      else if (error.code === 'LIMIT_FILE_SIZE') reject(tooLarge('video'));
-      else reject(new Refusal('invalid', `The upload form was refused: ${error.message}.`));
-    });
-  });
+/** Answers `Range` requests, so that video seeks. */
+function sendStored(response: Response, file: { path: string; contentType: string }): Promise<void> {
+  // The data folder may itself lie under a dotted one.
+  const options = {
+    dotfiles: 'allow',
+    cacheControl: false,
+    headers: { 'Content-Type': file.contentType },
+  } as const;
+  return new Promise((resolve, reject) =>
+    response.sendFile(file.path, options, (error?: SendError) => {
+      // A player drops its request at every seek.
+      if (!error || error.code === 'ECONNABORTED' || error.syscall === 'write') return resolve();
+      if (error.status !== 416 && error.status !== 412) return reject(error);
+      response.status(error.status).set(error.headers).end();
+      resolve();
+    }),
+  );
 }
 
 export function mediaRoutes(backend: Backend): Router {
   return Router()
     .post('/media', async (request, response) => {
-      const caller = await callerOf(backend, request);
-      const file = path.join(await incomingFolder(backend.settings.mediaDir), uuid());
-      const remoteUrl = await streamTo(file, request, response)
-        .then(() => receiveMedia(backend, caller, request.body ?? {}, request.file?.path))
-        .finally(() => rm(file, { force: true }));
+      await callerOf(backend, request);
+      const remoteUrl = await withUpload(backend, request, response, async (upload) =>
+        // Asked again: a person can be blocked during a long upload.
+        receiveMedia(backend, await callerOf(backend, request), upload),
+      );
       response.json({ remoteUrl });
     })
     .post('/media/:id/grant', async (request, response) => {
@@ -46,7 +43,7 @@ export function mediaRoutes(backend: Backend): Router {
     })
     .get('/media/:id/thumbnail', async (request, response) => {
       const image = await thumbnailOf(backend, await callerOf(backend, request), request.params.id);
-      response.type('image/jpeg').set(NO_SNIFF).send(image);
+      response.type('image/jpeg').send(image);
     })
     .get('/media/:id', async (request, response) => {
       const { id } = request.params;
@@ -54,12 +51,6 @@ export function mediaRoutes(backend: Backend): Router {
       const caller = await (typeof grant === 'string'
         ? callerOfGrant(backend, grant, id)
         : callerOf(backend, request));
-      const file = await findMediaFile(backend, caller, id);
-      response.sendFile(file.path, {
-        // The data folder may itself lie under a dotted one.
-        dotfiles: 'allow',
-        cacheControl: false,
-        headers: { ...NO_SNIFF, 'Content-Type': file.contentType },
-      });
+      await sendStored(response, await findMediaFile(backend, caller, id));
     });
 }

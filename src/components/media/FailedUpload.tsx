@@ -3,9 +3,8 @@ import type { Media } from '../../../domain';
 import { useEngine, useSyncStatus } from '../../hooks/workspace';
 import { messageOf } from '../../services/api';
 import { space } from '../../theme';
-import { formatTime } from '../../utils/dates';
 import { Button, Callout, confirm, toast } from '../ui';
-import { nounOf } from './MediaTile';
+import { nounOf, whenOf } from './words';
 
 const report = (error: unknown) => toast({ kind: 'error', title: messageOf(error) });
 
@@ -27,7 +26,7 @@ export function FailedUpload({ media }: { media: Media }) {
     <View style={styles.stack}>
       <Callout
         kind="error"
-        title={`${nounOf(media)} from ${formatTime(media.takenAt)} was not sent`}
+        title={`${nounOf(media)} from ${whenOf(media)} was not sent`}
         message={problem ?? 'The server does not have it.'}
       />
       <View style={styles.row}>
@@ -38,7 +37,7 @@ export function FailedUpload({ media }: { media: Media }) {
           grow
           onPress={() => engine.retry(media.id).catch(report)}
         />
-        <Button label="Remove" variant="quiet" compact grow onPress={remove} />
+        <Button label="Remove" variant="danger" compact grow onPress={remove} />
       </View>
     </View>
   );

@@ -1,49 +1,45 @@
 import { useState } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
-import { LIMITS, canDispatch, type Media, type Task } from '../../../domain';
-import { useTaskMedia } from '../../hooks/useMedia';
-import { useEngine, useMe } from '../../hooks/workspace';
-import { messageOf } from '../../services/api';
-import { captureMedia } from '../../services/media/capture';
-import { CameraDenied } from '../../services/media/types';
+import { StyleSheet, View } from 'react-native';
+import type { Task } from '../../../domain';
+import { useSite, useTaskMedia } from '../../hooks/useMedia';
+import { useMe } from '../../hooks/workspace';
+import { canCapture } from '../../services/media/capture';
 import { space } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { Button, Callout, Section, Text } from '../ui';
+import { CaptureButtons } from './CaptureButtons';
 import { FailedUpload } from './FailedUpload';
 import { MediaTile } from './MediaTile';
 
-const OPEN_SETTINGS = { label: 'Open settings', onPress: () => Linking.openSettings() };
+/** Each tile costs a download, so a long series starts with its newest. */
+const FIRST_TILES = 12;
 
 export function MediaSection({ task }: { task: Task }) {
-  const engine = useEngine();
   const me = useMe();
   const media = useTaskMedia(task.id);
-  const [taking, setTaking] = useState<Media['type']>();
-  const [problem, setProblem] = useState<unknown>();
-  const mine = task.assigneeId === me.id;
-  const canAdd = mine && task.status === 'inProgress' && media.length < LIMITS.taskMedia;
-  const notStarted = mine && (task.status === 'new' || task.status === 'accepted');
-  const awaited = task.mediaIds.filter((id) => !media.some((item) => item.id === id)).length;
-
-  async function add(type: Media['type']) {
-    setProblem(undefined);
-    setTaking(type);
-    await captureMedia(engine, task.id, type).catch(setProblem);
-    setTaking(undefined);
-  }
+  const site = useSite(task);
+  const [limit, setLimit] = useState(FIRST_TILES);
+  const here = new Set(media.map(({ id }) => id));
+  const awaited = task.mediaIds.filter((id) => !here.has(id)).length;
 
   return (
     <Section title="Photos and video">
-      {media.length === 0 && awaited === 0 && (
-        <Text tone="muted">
-          {notStarted ? 'Start the task to add photos and video.' : 'No photos or video yet.'}
-        </Text>
+      {media.length === 0 && awaited === 0 && <Text tone="muted">No photos or video yet.</Text>}
+      {media.length > limit && (
+        <Button
+          label={`Show earlier (${media.length - limit})`}
+          variant="quiet"
+          compact
+          onPress={() => setLimit(limit * 3)}
+        />
       )}
-      <View style={styles.wrap}>
-        {media.map((item) => (
-          <MediaTile key={item.id} media={item} site={task.location} showDoubt={canDispatch(me)} />
-        ))}
-      </View>
+      {media.length > 0 && (
+        <View style={styles.tiles}>
+          {media.slice(-limit).map((item) => (
+            <MediaTile key={item.id} media={item} site={site} />
+          ))}
+        </View>
+      )}
       {awaited > 0 && (
         <Callout
           kind="warning"
@@ -51,40 +47,17 @@ export function MediaSection({ task }: { task: Task }) {
         />
       )}
       {media.map((item) => item.uploadState === 'failed' && <FailedUpload key={item.id} media={item} />)}
-      {problem instanceof CameraDenied ? (
-        <Callout
-          kind="warning"
-          title="Camera access is off"
-          message={problem.message}
-          action={OPEN_SETTINGS}
-        />
-      ) : (
-        problem !== undefined && <Callout kind="error" title="Not saved" message={messageOf(problem)} />
-      )}
-      {canAdd && (
-        <View style={styles.wrap}>
-          <Button
-            label="Add photo"
-            icon="camera"
-            variant="secondary"
-            grow
-            disabled={taking === 'video'}
-            onPress={() => add('photo')}
-          />
-          <Button
-            label="Add video"
-            icon="video"
-            variant="secondary"
-            grow
-            disabled={taking === 'photo'}
-            onPress={() => add('video')}
-          />
-        </View>
-      )}
+      {canCapture(me, task, media.length) && <CaptureButtons taskId={task.id} />}
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    rowGap: space.md,
+    marginBottom: space.xs,
+  },
 });

@@ -1,88 +1,83 @@
 import { useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import type { LatLng, Media } from '../../../domain';
-import { useMediaSource } from '../../hooks/useMedia';
-import { useSyncStatus } from '../../hooks/workspace';
+import { canDispatch, type LatLng, type Media } from '../../../domain';
+import { useMe, useSyncStatus } from '../../hooks/workspace';
 import { describePlace } from '../../services/media/geotag';
 import { colors, radius, sizes, space } from '../../theme';
-import { formatTime } from '../../utils/dates';
 import { Icon, ProgressBar, Text, Touchable } from '../ui';
-
-const STATES = {
-  pending: { label: 'Waiting to send', color: colors.warning },
-  uploading: { label: 'Sending', color: colors.info },
-  done: { label: 'Sent', color: colors.success },
-  failed: { label: 'Not sent', color: colors.error },
-};
-
-export const nounOf = ({ type }: Media): string => (type === 'photo' ? 'Photo' : 'Video');
-
-function Thumbnail({ media }: { media: Media }) {
-  const source = useMediaSource(media, true);
-  return (
-    <Image source={source} contentFit="cover" cachePolicy="memory" alt="" style={StyleSheet.absoluteFill} />
-  );
-}
+import { Thumbnail } from './Thumbnail';
+import { UPLOAD_STATES, nounOf, whenOf } from './words';
 
 interface Props {
   media: Media;
   site: LatLng | null;
-  showDoubt: boolean;
 }
 
-export function MediaTile({ media, site, showDoubt }: Props) {
+export function MediaTile({ media, site }: Props) {
   const navigation = useNavigation();
+  const me = useMe();
   const progress = useSyncStatus(({ sending }) => (sending?.key === media.id ? sending.progress : null));
-  const { accuracy, distance, doubt } = describePlace(media, site);
-  const state = STATES[media.uploadState];
-  const time = formatTime(media.takenAt);
-  const warning = showDoubt ? doubt : undefined;
+  const place = describePlace(media, site);
+  const doubt = canDispatch(me) ? place.doubt : undefined;
+  // Other people's items are on this device only because they were sent.
+  const state = media.userId === me.id ? UPLOAD_STATES[media.uploadState] : undefined;
+  const mark = doubt ? ({ icon: 'flag', color: colors.error } as const) : state;
+  const when = whenOf(media);
   return (
     <Touchable
-      aria-label={[nounOf(media), time, accuracy, distance, warning, state.label].filter(Boolean).join(', ')}
+      aria-label={[nounOf(media), when, place.accuracy, place.distance, doubt, state?.label]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => navigation.navigate('MediaViewer', { taskId: media.taskId, mediaId: media.id })}
       style={styles.tile}
     >
       <View style={styles.picture}>
-        <Icon
-          name={media.type === 'photo' ? 'image-outline' : 'play-circle'}
-          size={40}
-          color={colors.primaryLight}
-        />
-        {media.type === 'photo' && <Thumbnail media={media} />}
+        <Thumbnail media={media} />
+        {mark && (
+          <View style={[styles.mark, { backgroundColor: mark.color }]}>
+            <Icon name={mark.icon} size={14} color={colors.textInverse} />
+          </View>
+        )}
+        {progress !== null && (
+          <View style={styles.progress}>
+            <ProgressBar value={progress} label="Upload progress" />
+          </View>
+        )}
       </View>
-      {progress !== null && <ProgressBar value={progress} label="Upload progress" />}
-      <Text variant="captionStrong">{time}</Text>
-      <Text variant="caption" color={media.lat === null ? colors.warning : colors.textMuted}>
-        {accuracy}
+      <Text variant="captionStrong">{when}</Text>
+      <Text variant="caption" tone={media.lat === null ? 'warning' : 'muted'}>
+        {place.accuracy}
       </Text>
-      {distance && (
+      {place.distance && (
         <Text variant="caption" tone="muted">
-          {distance}
+          {place.distance}
         </Text>
       )}
-      {warning && (
-        <Text variant="captionStrong" color={colors.error}>
-          {warning}
+      {doubt && (
+        <Text variant="captionStrong" tone="error">
+          {doubt}
         </Text>
       )}
-      <Text variant="captionStrong" color={state.color}>
-        {state.label}
-      </Text>
+      {state && (
+        <Text variant="captionStrong" color={state.color}>
+          {progress ? `${state.label} ${Math.floor(progress * 100)}%` : state.label}
+        </Text>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   tile: { width: sizes.thumbnail },
-  picture: {
-    height: sizes.thumbnail,
-    marginBottom: space.xs,
-    borderRadius: radius.md,
-    overflow: 'hidden',
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.primaryPale,
+  picture: { marginBottom: space.xs },
+  mark: {
+    position: 'absolute',
+    top: space.xs,
+    right: space.xs,
+    padding: 2,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
   },
+  progress: { position: 'absolute', left: space.sm, right: space.sm, bottom: space.sm },
 });

@@ -1,72 +1,88 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MediaStage } from '../../components/media/MediaStage';
-import { nounOf } from '../../components/media/MediaTile';
-import { Button, EmptyState, IconButton, Page, Text } from '../../components/ui';
-import { useTaskMedia } from '../../hooks/useMedia';
-import { useRecord } from '../../hooks/workspace';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MediaCaption } from '../../components/media/MediaCaption';
+import { MediaPager } from '../../components/media/MediaPager';
+import { nounOf } from '../../components/media/words';
+import { Button, EmptyState, IconButton, Loading } from '../../components/ui';
+import { useArrowKeys } from '../../hooks/useArrowKeys';
+import { useSite, useTaskMedia } from '../../hooks/useMedia';
+import { useRecord, useSyncStatus } from '../../hooks/workspace';
 import { useParams } from '../../navigation/params';
-import { describePlace } from '../../services/media/geotag';
-import { space } from '../../theme';
-import { formatDateTime } from '../../utils/dates';
+import { colors, sizes, space } from '../../theme';
+
+function Absent() {
+  const arriving = useSyncStatus(
+    ({ loaded, syncedAt, pulling }) => loaded !== 'all' || (pulling && !syncedAt),
+  );
+  if (arriving) return <Loading />;
+  return (
+    <EmptyState
+      icon="image-off-outline"
+      title="This photo or video is not here"
+      hint="Go back to the task to see what it has."
+    />
+  );
+}
 
 export function MediaViewer() {
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const { taskId, mediaId } = useParams<'MediaViewer'>();
-  const task = useRecord('task', taskId);
-  const all = useTaskMedia(taskId);
-  const [attempt, setAttempt] = useState(0);
-  const index = all.findIndex(({ id }) => id === mediaId);
-  const media = all[index];
-  if (!media) {
-    return (
-      <EmptyState
-        icon="image-off-outline"
-        title="This photo or video is not here"
-        hint="Go back to the task to see what it has."
-      />
-    );
-  }
+  const site = useSite(useRecord('task', taskId));
+  const items = useTaskMedia(taskId);
+  const index = items.findIndex(({ id }) => id === mediaId);
+  const media = items[index];
 
-  const { accuracy, distance } = describePlace(media, task?.location ?? null);
-  const show = (step: number) =>
-    navigation.dispatch(CommonActions.setParams({ mediaId: all[index + step]?.id }));
+  function turnTo(page: number) {
+    const next = items[page];
+    if (next) navigation.dispatch(CommonActions.setParams({ mediaId: next.id }));
+  }
+  useArrowKeys((step) => turnTo(index + step));
+  if (!media) return <Absent />;
+
   return (
-    <Page
-      scroll={false}
-      actions={
-        media.lat !== null && (
+    <View style={styles.screen}>
+      <MediaPager items={items} index={index} onTurn={turnTo} />
+      <View style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}>
+        <View style={styles.panel}>
+          <View style={styles.row}>
+            <IconButton
+              icon="chevron-left"
+              label="Previous"
+              disabled={index === 0}
+              onPress={() => turnTo(index - 1)}
+            />
+            <MediaCaption
+              title={`${nounOf(media)} ${index + 1} of ${items.length}`}
+              media={media}
+              site={site}
+            />
+            <IconButton
+              icon="chevron-right"
+              label="Next"
+              disabled={index === items.length - 1}
+              onPress={() => turnTo(index + 1)}
+            />
+          </View>
           <Button
             label="Show on map"
             icon="map-marker"
-            grow
+            variant="secondary"
+            compact
+            disabled={media.lat === null}
             onPress={() => navigation.navigate('MapFocus', { mediaId })}
+            style={styles.map}
           />
-        )
-      }
-    >
-      <MediaStage key={`${media.id}/${attempt}`} media={media} onRetry={() => setAttempt(attempt + 1)} />
-      <View style={styles.bar}>
-        <IconButton icon="chevron-left" label="Previous" disabled={index === 0} onPress={() => show(-1)} />
-        <View style={styles.caption}>
-          <Text variant="label" center>{`${nounOf(media)} ${index + 1} of ${all.length}`}</Text>
-          <Text variant="caption" tone="muted" center>
-            {[formatDateTime(media.takenAt), accuracy, distance].filter(Boolean).join(' · ')}
-          </Text>
         </View>
-        <IconButton
-          icon="chevron-right"
-          label="Next"
-          disabled={index === all.length - 1}
-          onPress={() => show(1)}
-        />
       </View>
-    </Page>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', padding: space.sm },
-  caption: { flex: 1 },
+  screen: { flex: 1, backgroundColor: colors.surface },
+  panel: { width: '100%', maxWidth: sizes.dialog, alignSelf: 'center', padding: space.sm, gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  map: { marginHorizontal: space.sm },
 });

@@ -1,6 +1,5 @@
 import * as Location from 'expo-location';
-import { LIMITS } from '../../../domain';
-import type { Fix } from '../media/types';
+import type { Fix, LocationAccess } from '../media/types';
 
 function fixOf({ coords, timestamp, mocked }: Location.LocationObject): Fix | null {
   // iOS marks a position that it does not trust with a negative accuracy.
@@ -14,8 +13,12 @@ function fixOf({ coords, timestamp, mocked }: Location.LocationObject): Fix | nu
   };
 }
 
-export const allowLocation = async (): Promise<boolean> =>
-  (await Location.requestForegroundPermissionsAsync()).granted;
+export async function askForLocation(): Promise<LocationAccess> {
+  if (!(await Location.hasServicesEnabledAsync())) return 'off';
+  const { granted, android, ios } = await Location.requestForegroundPermissionsAsync();
+  if (!granted) return 'denied';
+  return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : 'precise';
+}
 
 /** May reject, or never settle. */
 export const currentFix = async (): Promise<Fix | null> =>
@@ -26,7 +29,8 @@ export const currentFix = async (): Promise<Fix | null> =>
     }),
   );
 
-export async function recentFix(): Promise<Fix | null> {
-  const known = await Location.getLastKnownPositionAsync({ maxAge: LIMITS.fixAgeMs });
+/** Of any age: it is judged against the moment of capture, not the moment of asking. */
+export async function lastFix(): Promise<Fix | null> {
+  const known = await Location.getLastKnownPositionAsync();
   return known && fixOf(known);
 }

@@ -1,5 +1,4 @@
-import { LIMITS } from '../../../domain';
-import type { Fix } from '../media/types';
+import type { Fix, LocationAccess } from '../media/types';
 
 const locate = (options: PositionOptions) =>
   new Promise<Fix | null>((resolve) =>
@@ -18,8 +17,12 @@ const locate = (options: PositionOptions) =>
   );
 
 /** A browser asks at first use. Waiting for its answer would outlast the tap that may open the picker. */
-export const allowLocation = async (): Promise<boolean> => 'geolocation' in navigator;
+export async function askForLocation(): Promise<LocationAccess> {
+  if (!window.isSecureContext || !('geolocation' in navigator)) return 'off';
+  const status = await navigator.permissions?.query({ name: 'geolocation' }).catch(() => undefined);
+  return status?.state === 'denied' ? 'denied' : 'precise';
+}
 
-export const currentFix = (): Promise<Fix | null> => locate({ enableHighAccuracy: true });
+export const currentFix = (): Promise<Fix | null> => locate({ enableHighAccuracy: true, maximumAge: 0 });
 
-export const recentFix = (): Promise<Fix | null> => locate({ maximumAge: LIMITS.fixAgeMs, timeout: 0 });
+export const lastFix = (): Promise<Fix | null> => locate({ maximumAge: Infinity, timeout: 0 });

@@ -1,14 +1,25 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+const LIBRARY_CACHES = ['ImagePicker', 'ImageManipulator'];
+
 // Looked up each time: an app update can move the documents folder.
 const folder = () => new Directory(Paths.document, 'media');
 const fileOf = (name: string) => new File(folder(), name);
 
-/** Moves a file out of the cache, which the system may purge. Resolves with its size. */
-export async function keepFile(uri: string, name: string): Promise<number> {
+function erase(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+/** Moves a file out of the cache, which the system may purge. */
+export async function keepFile(uri: string, name: string): Promise<void> {
   folder().create({ idempotent: true, intermediates: true });
   await new File(uri).move(fileOf(name));
-  return fileOf(name).size;
+}
+
+/** Undefined when the file is not there. */
+export async function sizeOf(name: string): Promise<number | undefined> {
+  const file = fileOf(name);
+  return file.exists ? file.size : undefined;
 }
 
 /** An address for showing the file, unless it is gone. */
@@ -23,13 +34,14 @@ export async function filePart(name: string, type: string): Promise<Blob | undef
   return uri ? ({ uri, name, type } as unknown as Blob) : undefined;
 }
 
-export async function removeFile(name: string): Promise<void> {
-  const file = fileOf(name);
-  if (file.exists) file.delete();
-}
+export const removeFile = async (name: string): Promise<void> => erase(fileOf(name));
+
+/** Removes a file that the camera or the resizer left in the cache. */
+export const discard = async (uri: string): Promise<void> => erase(new File(uri));
 
 export async function removeAllFiles(): Promise<void> {
-  if (folder().exists) folder().delete();
+  erase(folder());
+  for (const name of LIBRARY_CACHES) erase(new Directory(Paths.cache, name));
 }
 
 export const modifiedAt = (uri: string): number | null => new File(uri).lastModified;

@@ -10,14 +10,19 @@ function revoke(name: string): void {
   addresses.delete(name);
 }
 
-export async function keepFile(uri: string, name: string): Promise<number> {
+export async function keepFile(uri: string, name: string): Promise<void> {
   const blob = await (await fetch(uri)).blob();
-  await set(name, blob, store());
-  URL.revokeObjectURL(uri);
-  return blob.size;
+  await set(name, blob, store()).catch((cause: unknown) => {
+    throw new Error('This browser has no room to store it. Free some space and try again.', { cause });
+  });
+  await discard(uri);
 }
 
+export const discard = async (uri: string): Promise<void> => URL.revokeObjectURL(uri);
+
 export const filePart = (name: string, _type?: string): Promise<Blob | undefined> => get<Blob>(name, store());
+
+export const sizeOf = async (name: string): Promise<number | undefined> => (await filePart(name))?.size;
 
 export async function fileUri(name: string): Promise<string | undefined> {
   const blob = await filePart(name);

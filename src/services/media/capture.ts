@@ -1,95 +1,147 @@
-import { LIMITS, type Media } from '../../../domain';
-import { formatBytes } from '../../utils/format';
-import { openCamera, orphanedShot, requireCamera, shrinkPhoto } from '../device/camera';
-import { allowLocation, currentFix, recentFix } from '../device/fix';
-import { keepFile, removeFile } from '../device/mediaFiles';
+import { LIMITS, isClosed, type Media, type Task, type User } from '../../../domain';
+import { messageOf } from '../api';
+import { openCamera, orphanedShot, requireCamera } from '../device/camera';
+import { askForLocation } from '../device/fix';
+import { discard } from '../device/mediaFiles';
 import { newId } from '../ids';
 import type { Capture, SyncEngine } from '../sync';
-import { fitsTime, geotagOf } from './geotag';
-import { clearNote, readNote, saveNote, type Note } from './note';
-import type { Fix, Shot } from './types';
+import { FixSearch } from './fixSearch';
+import { geotagOf } from './geotag';
+import { keep, nameOf, release } from './keep';
+import { clearNote, readNotes, saveNote, type Note } from './note';
+import type { Fix, LocationAccess, Shot } from './types';
+import { watchForWipe } from './wipe';
 
-const FIX_WAIT_MS = 5_000;
-/** Cameras stop a moment after their limit. */
-const VIDEO_SLACK_SECONDS = 1;
-const EXTENSIONS: Record<string, string> = {
-  'image/jpeg': 'jpg',
-  'video/quicktime': 'mov',
-  'video/webm': 'webm',
-};
-
-const nothing = () => null;
-
-async function keep({ type, uri, seconds, contentType, takenAt }: Shot, note: Note): Promise<Capture> {
-  if (seconds !== null && seconds > LIMITS.videoSeconds + VIDEO_SLACK_SECONDS) {
-    throw new Error(`This video is ${Math.round(seconds)} s long. The limit is ${LIMITS.videoSeconds} s.`);
+/** The file is kept, but the outbox could not be written. */
+export class NotQueued extends Error {
+  constructor(
+    readonly retry: () => Promise<void>,
+    cause: unknown,
+  ) {
+    super(messageOf(cause), { cause });
   }
-  const id = newId();
-  const localUri = `${id}.${EXTENSIONS[contentType] ?? 'mp4'}`;
-  const bytes = await keepFile(type === 'photo' ? await shrinkPhoto(uri) : uri, localUri);
-  const limit = type === 'photo' ? LIMITS.photoBytes : LIMITS.videoBytes;
-  if (bytes > limit) {
-    await removeFile(localUri);
-    throw new Error(`This ${type} is ${formatBytes(bytes)}. The limit is ${formatBytes(limit)}.`);
-  }
-  const when = new Date(takenAt).toISOString();
-  return {
+}
+
+/** Why a saved item has no exact position. */
+export type PlaceGap = Exclude<LocationAccess, 'precise'> | 'noFix' | 'earlier';
+
+/** Notes that a live capture or recovery is working on. */
+const claims = new WeakMap<SyncEngine, Set<string>>();
+const claimsOf = (engine: SyncEngine) => claims.get(engine) ?? claims.set(engine, new Set()).get(engine)!;
+const ignore = () => undefined;
+
+/** Evidence is wanted from the moment of arrival, and to back a rejection too. */
+export const canCapture = (user: User, task: Task, held: number): boolean =>
+  task.assigneeId === user.id && !isClosed(task) && held < LIMITS.taskMedia;
+
+async function queue(engine: SyncEngine, note: Note, capture: Capture): Promise<void> {
+  await engine.writes.addMedia(capture).catch((cause: unknown) => {
+    throw new NotQueued(() => queue(engine, note, capture), cause);
+  });
+  await clearNote(note).catch(ignore);
+}
+
+/** Keeps the file at once, and queues it when `position` is known. Nothing stays if the device was wiped. */
+async function store(
+  engine: SyncEngine,
+  note: Note,
+  shot: Shot,
+  position: Promise<Fix | null> | Fix | null,
+  wiped: () => boolean,
+): Promise<Capture | undefined> {
+  if (wiped()) return discard(shot.uri).then(ignore);
+  const { id, taskId } = note;
+  const { type, contentType, takenAt } = shot;
+  const localUri = nameOf(id, shot);
+  await saveNote({ ...note, shot }).catch(ignore);
+  const bytes = await keep(shot, localUri).catch(async (error: unknown) => {
+    await clearNote(note);
+    throw error;
+  });
+  const geotag = geotagOf(shot.earlier ? null : await position, takenAt);
+  if (wiped()) return Promise.all([release(localUri), clearNote(note)]).then(ignore);
+
+  const capture = {
     id,
-    taskId: note.taskId,
+    taskId,
     type,
     localUri,
     contentType,
     bytes,
-    takenAt: when,
-    ...geotagOf(note.fix, takenAt),
+    takenAt: new Date(takenAt).toISOString(),
+    ...geotag,
   };
-}
-
-/** Android stops locating behind the camera, so this asks again, briefly. */
-async function lateFix(takenAt: number): Promise<Fix | null> {
-  const fresh = await new Promise<Fix | null>((resolve) => {
-    const timer = setTimeout(resolve, FIX_WAIT_MS, null);
-    void currentFix()
-      .catch(nothing)
-      .then(resolve)
-      .finally(() => clearTimeout(timer));
-  });
-  return fitsTime(fresh, takenAt) ? fresh : recentFix().catch(nothing);
+  await queue(engine, note, capture);
+  return capture;
 }
 
 /** Opens the camera and queues what it takes. Rejects with a message to show. */
-export async function captureMedia(engine: SyncEngine, taskId: string, type: Media['type']): Promise<void> {
+export async function captureMedia(
+  engine: SyncEngine,
+  taskId: string,
+  type: Media['type'],
+): Promise<PlaceGap | undefined> {
+  const wiped = watchForWipe();
   await requireCamera();
-  const mayLocate = await allowLocation().catch(() => false);
-  await recoverCapture(engine);
-  const note: Note = { userId: engine.status.user.id, taskId, type, fix: null };
-  await saveNote(note);
-
-  let cameraOpen = true;
-  const remember = async (fix: Fix | null) => {
-    if (!cameraOpen || !fix || (note.fix && note.fix.at > fix.at)) return;
-    note.fix = fix;
-    await saveNote(note);
+  const access = await askForLocation().catch((): LocationAccess => 'off');
+  if (wiped()) return undefined;
+  const note: Note = {
+    id: newId(),
+    userId: engine.status.user.id,
+    taskId,
+    type,
+    openedAt: Date.now(),
+    fix: null,
   };
-  if (mayLocate) for (const look of [recentFix, currentFix]) void look().then(remember).catch(nothing);
+  claimsOf(engine).add(note.id);
+  await saveNote(note).catch((cause: unknown) => {
+    throw new Error('This device has no room to store it. Free some space and try again.', { cause });
+  });
 
-  const shot = await openCamera(type).finally(() => (cameraOpen = false));
-  if (!shot) return clearNote();
-  let kept = await keep(shot, note);
-  await saveNote({ ...note, kept });
-  if (mayLocate && kept.lat === null)
-    kept = { ...kept, ...geotagOf(await lateFix(shot.takenAt), shot.takenAt) };
-  await engine.writes.addMedia(kept);
-  await clearNote();
+  let shot: Shot | null = null;
+  let cameraOpen = true;
+  const remember = (fix: Fix) => {
+    if (cameraOpen && !wiped()) void saveNote(Object.assign(note, { fix })).catch(ignore);
+  };
+  const search = access === 'denied' || access === 'off' ? undefined : new FixSearch(remember);
+  try {
+    shot = await openCamera(type);
+  } finally {
+    cameraOpen = false;
+    if (!shot || wiped()) await clearNote(note);
+  }
+  if (!shot) return undefined;
+
+  const capture = await store(engine, note, shot, search?.settle(shot.takenAt) ?? null, wiped);
+  if (shot.earlier) return 'earlier';
+  if (access !== 'precise') return access;
+  return capture?.lat === null ? 'noFix' : undefined;
 }
 
-/** Queues a capture that was cut short. Resolves with whether there was one. */
-export async function recoverCapture(engine: SyncEngine): Promise<boolean> {
-  const note = await readNote();
-  if (note?.userId !== engine.status.user.id) return false;
-  const shot = note.kept ? null : await orphanedShot(note.type);
-  const kept = shot ? await keep(shot, note) : note.kept;
-  if (kept) await engine.writes.addMedia(kept);
-  await clearNote();
-  return kept !== undefined;
+export interface Recovery extends Pick<Note, 'taskId' | 'type'> {
+  /** Without it, the capture was saved. */
+  problem?: string;
+}
+
+/** Queues the captures that the app's end cut short, each with only the fix stored before it. */
+export async function recoverCaptures(engine: SyncEngine): Promise<Recovery[]> {
+  const wiped = watchForWipe();
+  const claimed = claimsOf(engine);
+  const recoveries: Recovery[] = [];
+  for (const note of await readNotes()) {
+    if (note.userId !== engine.status.user.id || claimed.has(note.id)) continue;
+    claimed.add(note.id);
+    const { taskId, type } = note;
+    try {
+      const shot = note.shot ?? (await orphanedShot(type));
+      if (!shot) throw new Error('The camera returned nothing.');
+      if (await store(engine, note, shot, note.fix, wiped)) recoveries.push({ taskId, type });
+    } catch (error) {
+      // A kept file's note stays, so that the next start tries again.
+      if (!(error instanceof NotQueued)) await clearNote(note);
+      const retake = `The app was closed before it could be stored. Take the ${type} again.`;
+      recoveries.push({ taskId, type, problem: error instanceof NotQueued ? error.message : retake });
+    }
+  }
+  return recoveries;
 }

@@ -1,4 +1,13 @@
-import { LIMITS, MESSAGES, metresBetween, type LatLng, type Media } from '../../../domain';
+import {
+  LIMITS,
+  MESSAGES,
+  centreOf,
+  metresBetween,
+  type LatLng,
+  type LayerObject,
+  type Media,
+  type Task,
+} from '../../../domain';
 import { formatDistance } from '../../utils/format';
 import type { Fix } from './types';
 
@@ -13,6 +22,12 @@ export function geotagOf(
 ): Pick<Media, 'lat' | 'lng' | 'accuracyM' | 'mocked'> {
   if (!fitsTime(fix, takenAt)) return { lat: null, lng: null, accuracyM: null, mocked: null };
   return { lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM, mocked: fix.mocked };
+}
+
+/** A line or an area is no site: work anywhere along it would look far from its centre. */
+export function siteOf(task: Task | undefined, serviceObject: LayerObject | undefined): LatLng | null {
+  const geometry = serviceObject?.deleted ? undefined : serviceObject?.geometry;
+  return task?.location ?? (geometry?.type === 'Point' ? centreOf(geometry) : null);
 }
 
 /** Where an item was taken, in words, and what a dispatcher should doubt about it. */

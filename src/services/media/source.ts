@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Media } from '../../../domain';
 import type { Api } from '../api';
 import { fileUri } from '../device/mediaFiles';
+import { stillOf } from './keep';
 
 export interface MediaSource {
   uri: string;
@@ -16,9 +17,9 @@ export async function sourceOf(
   { id, type, localUri }: Pick<Media, 'id' | 'type' | 'localUri'>,
   thumbnail: boolean,
 ): Promise<MediaSource> {
-  const local = localUri && (await fileUri(localUri));
+  const local = localUri && (await fileUri(thumbnail && type === 'video' ? stillOf(localUri) : localUri));
   if (local) return { uri: local };
-  if (type === 'video') {
+  if (type === 'video' && !thumbnail) {
     const { url } = await api.call(grantSchema, { method: 'POST', url: `/media/${id}/grant` });
     return { uri: api.baseUrl + url };
   }

@@ -8,13 +8,18 @@ export interface Fix {
   at: number;
 }
 
+export type LocationAccess = 'precise' | 'approximate' | 'denied' | 'off';
+
 /** What the camera returned, still in the cache. */
 export interface Shot {
   type: Media['type'];
   uri: string;
+  /** Of the file that is kept: a photo always becomes a JPEG. */
   contentType: string;
   seconds: number | null;
   takenAt: number;
+  /** Picked in a browser and made before the pick, so nothing says where. */
+  earlier: boolean;
 }
 
 export class CameraDenied extends Error {

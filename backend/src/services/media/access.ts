@@ -5,9 +5,11 @@ import { Refusal, canSeeTask } from '../../../../domain';
 import { findRecord } from '../../db/records';
 import type { Backend } from '../backend';
 import { callerFor, type Caller, type Claims } from '../tokens';
+import { stillOf } from './files';
 
 const GRANT_SECONDS = 15 * 60;
 const THUMBNAIL_PX = 320;
+const MAX_PIXELS = 100_000_000;
 
 /** The stored file, for those who may see its task. For anyone else it does not exist. */
 export async function findMediaFile({ db, settings }: Backend, { user }: Caller, id: string) {
@@ -22,8 +24,14 @@ export async function findMediaFile({ db, settings }: Backend, { user }: Caller,
 
 export async function thumbnailOf(backend: Backend, caller: Caller, id: string): Promise<Buffer> {
   const file = await findMediaFile(backend, caller, id);
-  if (file.type !== 'photo') throw new Refusal('not_found', 'A video has no thumbnail.');
-  return sharp(file.path, { failOn: 'none' }).rotate().resize(THUMBNAIL_PX, THUMBNAIL_PX).jpeg().toBuffer();
+  const picture = file.type === 'photo' ? file.path : stillOf(file.path);
+  return sharp(picture, { failOn: 'none', limitInputPixels: MAX_PIXELS, autoOrient: true })
+    .resize(THUMBNAIL_PX, THUMBNAIL_PX)
+    .jpeg()
+    .toBuffer()
+    .catch(() => {
+      throw new Refusal('not_found', `That ${file.type} has no thumbnail.`);
+    });
 }
 
 /** Opens one item to a player that cannot send headers. The claims are nested, so it is no bearer token. */

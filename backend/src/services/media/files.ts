@@ -1,14 +1,28 @@
-import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { open, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { fileTypeFromBuffer } from 'file-type';
 import { LIMITS, Refusal, type Media } from '../../../../domain';
 
-const ABANDONED_MS = 24 * 60 * 60_000;
 const SNIFF_BYTES = 4100;
-const FORMATS = {
-  photo: { types: ['image/jpeg'], names: 'a JPEG file', limit: LIMITS.photoBytes },
+
+interface Format {
+  /** The type to serve, by the type found in the file. */
+  served: Record<string, string>;
+  names: string;
+  limit: number;
+}
+
+const FORMATS: Record<Media['type'], Format> = {
+  photo: { served: { 'image/jpeg': 'image/jpeg' }, names: 'a JPEG file', limit: LIMITS.photoBytes },
   video: {
-    types: ['video/mp4', 'video/quicktime', 'video/webm'],
+    served: {
+      'video/mp4': 'video/mp4',
+      // MP4 under other brands, as some cameras and editors write it.
+      'video/3gpp': 'video/mp4',
+      'video/x-m4v': 'video/mp4',
+      'video/quicktime': 'video/quicktime',
+      'video/webm': 'video/webm',
+    },
     names: 'an MP4, MOV or WebM file',
     limit: LIMITS.videoBytes,
   },
@@ -17,32 +31,27 @@ const FORMATS = {
 export const tooLarge = (type: Media['type']): Refusal =>
   new Refusal('too_large', `A ${type} can be at most ${FORMATS[type].limit / 2 ** 20} MB.`);
 
-/** The folder for uploads in progress, cleared of what a crash left there. */
-export async function incomingFolder(mediaDir: string): Promise<string> {
-  const folder = path.join(mediaDir, '.incoming');
-  await mkdir(folder, { recursive: true });
-  for (const name of await readdir(folder)) {
-    const file = path.join(folder, name);
-    const found = await stat(file).catch(() => undefined);
-    if (found && Date.now() - found.mtimeMs > ABANDONED_MS) await rm(file, { force: true });
-  }
-  return folder;
-}
+/** Capitals are marked, since ids that differ only by case must not share a file on any disk. */
+export const storedName = (id: string, extension: string): string =>
+  `${id.replace(/[A-F]/g, '_$&')}.${extension}`;
+
+/** Where the still of a stored video lies, if one was sent. */
+export const stillOf = (video: string): string => `${video}.jpg`;
 
 /** Judges an upload by its content, and flushes it to disk. */
 export async function inspectUpload(file: string, type: Media['type']) {
   const handle = await open(file, 'r+');
   try {
     const { size } = await handle.stat();
-    const { types, names, limit } = FORMATS[type];
+    const { served, names, limit } = FORMATS[type];
     if (size > limit) throw tooLarge(type);
     const { buffer, bytesRead } = await handle.read(new Uint8Array(SNIFF_BYTES), 0, SNIFF_BYTES, 0);
-    const format = await fileTypeFromBuffer(buffer.subarray(0, bytesRead));
-    if (!format || !types.includes(format.mime)) {
-      throw new Refusal('unsupported_media', `A ${type} must be ${names}.`);
-    }
+    // It throws on some files that end within their own header.
+    const found = await fileTypeFromBuffer(buffer.subarray(0, bytesRead)).catch(() => undefined);
+    const contentType = found && served[found.mime];
+    if (!contentType) throw new Refusal('unsupported_media', `A ${type} must be ${names}.`);
     await handle.sync();
-    return { extension: format.ext, contentType: format.mime, bytes: size };
+    return { extension: found.ext, contentType, bytes: size };
   } finally {
     await handle.close();
   }

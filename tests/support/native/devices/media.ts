@@ -15,7 +15,9 @@ jest.mock('expo-file-system', () => {
   class File {
     constructor(...parts) {
       this.uri = join(parts);
-      this.lastModified = Date.now();
+    }
+    get lastModified() {
+      return Date.now();
     }
     get exists() {
       return files.has(this.uri);
@@ -47,16 +49,33 @@ jest.mock('expo-image-manipulator', () => ({
     manipulate(uri) {
       const context = {
         resize: () => context,
-        renderAsync: async () => ({ width: 4000, height: 3000, saveAsync: async () => ({ uri }) }),
+        release() {},
+        renderAsync: async () => ({
+          width: 4000,
+          height: 3000,
+          release() {},
+          saveAsync: async () => ({ uri }),
+        }),
       };
       return context;
     },
   },
 }));
 
-jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));
+jest.mock('expo-image', () => {
+  const Image = (props) => require('react').createElement('ExpoImage', props);
+  return { Image: Object.assign(Image, { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() }) };
+});
 
 jest.mock('expo-video', () => {
-  const player = { addListener: () => ({ remove() {} }) };
-  return { VideoView: 'VideoView', useVideoPlayer: () => player };
+  const playerOf = (source) => ({
+    source,
+    addListener: () => ({ remove() {} }),
+    pause() {},
+    replaceAsync: async () => {},
+    generateThumbnailsAsync: async () => [],
+    release() {},
+  });
+  const useVideoPlayer = (source) => require('react').useMemo(() => playerOf(source), [source]);
+  return { VideoView: 'VideoView', useVideoPlayer, createVideoPlayer: jest.fn(playerOf) };
 });
