@@ -1,4 +1,5 @@
 jest.mock('expo-location', () => ({
+  __esModule: true,
   Accuracy: { Balanced: 3, High: 4 },
   hasServicesEnabledAsync: jest.fn(async () => true),
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),

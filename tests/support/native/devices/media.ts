@@ -23,7 +23,8 @@ jest.mock('expo-file-system', () => {
       return files.has(this.uri);
     }
     get size() {
-      return files.get(this.uri)?.length ?? 0;
+      // A test may give a small buffer a large `size`.
+      return files.get(this.uri)?.size ?? files.get(this.uri)?.length ?? 0;
     }
     async move(target) {
       files.set(target.uri, files.get(this.uri));
