@@ -151,7 +151,7 @@ test('the viewer swipes, pinches and leads to the pin, which leads back', async 
   await expectPage(2);
 
   await button(page, 'Show on map').click();
-  await button(page, /^(View|Open) photo/).click();
+  await button(page, 'Open photo').click();
   await expectPage(2);
   await page.keyboard.press('ArrowLeft');
   await expectPage(1);

@@ -40,7 +40,7 @@ test('acceptance checks 4 and 5: a geotagged photo opens offline, and arrives wi
   await waitFor(() => expect(shownImage().alt).toMatch(/^Photo taken/));
   expect(files.has(shownImage().source.uri)).toBe(true);
   await press('Show on map');
-  await screen.findByRole('button', { name: /^(View|Open) photo/ });
+  await screen.findByRole('button', { name: 'Open photo' });
 
   await kill();
   launch();

@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import { LIMITS, type LatLng } from '../../../domain';
-import { allowLocation, currentFix } from '../device/fix';
+import { askForLocation, currentFix } from '../device/fix';
+import { canLocate } from '../media/types';
 
 const REFRESH_MS = 10_000;
 const GIVE_UP_MS = 20_000;
@@ -21,7 +22,8 @@ async function readPosition(allowed: () => Promise<boolean>): Promise<LatLng | n
 }
 
 /** Asks for permission if need be. */
-export const findPosition = (): Promise<LatLng | null> => readPosition(allowLocation);
+export const findPosition = (): Promise<LatLng | null> =>
+  readPosition(() => askForLocation().then(canLocate));
 
 const alreadyAllowed = async () => (await Location.getForegroundPermissionsAsync()).granted;
 

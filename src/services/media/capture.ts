@@ -9,7 +9,7 @@ import { FixSearch } from './fixSearch';
 import { geotagOf } from './geotag';
 import { keep, nameOf, release } from './keep';
 import { clearNote, readNotes, saveNote, type Note } from './note';
-import type { Fix, LocationAccess, Shot } from './types';
+import { canLocate, type Fix, type LocationAccess, type Shot } from './types';
 import { watchForWipe } from './wipe';
 
 /** The file is kept, but the outbox could not be written. */
@@ -103,7 +103,7 @@ export async function captureMedia(
   const remember = (fix: Fix) => {
     if (cameraOpen && !wiped()) void saveNote(Object.assign(note, { fix })).catch(ignore);
   };
-  const search = access === 'denied' || access === 'off' ? undefined : new FixSearch(remember);
+  const search = canLocate(access) ? new FixSearch(remember) : undefined;
   try {
     shot = await openCamera(type);
   } finally {

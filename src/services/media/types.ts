@@ -10,6 +10,9 @@ export interface Fix {
 
 export type LocationAccess = 'precise' | 'approximate' | 'denied' | 'off';
 
+export const canLocate = (access: LocationAccess): boolean =>
+  access === 'precise' || access === 'approximate';
+
 /** What the camera returned, still in the cache. */
 export interface Shot {
   type: Media['type'];
