@@ -6,12 +6,17 @@ export interface Period {
   to: number;
 }
 
+/** Where each band of completion time ends, in minutes. A last band takes the rest. */
+export const TIME_BANDS = [15, 30, 60, 120, 240] as const;
+
 export interface Totals {
   tasks: number;
   byStatus: Record<TaskStatus, number>;
   /** From Start to Complete, over the done tasks that have a possible span. */
   averageMs: number | null;
-  /** Done tasks whose times are missing or run backwards. */
+  /** How many of those took up to each of `TIME_BANDS`, then how many took longer. */
+  byTime: number[];
+  /** Done tasks whose times are missing or impossible. */
   untimed: number;
 }
 
@@ -20,27 +25,44 @@ export interface Report extends Totals {
   workers: (Totals & { userId: string })[];
 }
 
-function spanOf({ startedAt, completedAt }: Task): number | null {
-  const span = startedAt && completedAt ? Date.parse(completedAt) - Date.parse(startedAt) : -1;
-  return span >= 0 ? span : null;
+const YEAR_MS = 365 * 24 * 60 * 60_000;
+
+/** A phone's time, unless it is so far from the server's that its clock was wrong. */
+function believable(instant: string | null, { updatedAt }: Task): number | null {
+  const at = Date.parse(instant ?? '');
+  return Math.abs(at - Date.parse(updatedAt)) <= YEAR_MS ? at : null;
+}
+
+/** A done task counts when it was completed, or else when that arrived; any other, when it is due. */
+const countedAt = (task: Task): number =>
+  task.status === 'done'
+    ? (believable(task.completedAt, task) ?? Date.parse(task.updatedAt))
+    : Date.parse(task.dueAt);
+
+function spanOf(task: Task): number | null {
+  const [start, end] = [believable(task.startedAt, task), believable(task.completedAt, task)];
+  return start !== null && end !== null && end >= start ? end - start : null;
 }
 
 function totalsOf(tasks: readonly Task[]): Totals {
   const byStatus = Object.fromEntries(TASK_STATUSES.map((status) => [status, 0])) as Totals['byStatus'];
   for (const { status } of tasks) byStatus[status] += 1;
   const spans = tasks.flatMap((task) => (task.status === 'done' ? (spanOf(task) ?? []) : []));
+  const ends = [...TIME_BANDS.map((minutes) => minutes * 60_000), Infinity];
+  const byTime = ends.map(() => 0);
+  for (const span of spans) byTime[ends.findIndex((end) => span <= end)]! += 1;
   return {
     tasks: tasks.length,
     byStatus,
     averageMs: spans.length > 0 ? spans.reduce((sum, span) => sum + span) / spans.length : null,
+    byTime,
     untimed: byStatus.done - spans.length,
   };
 }
 
-/** A done task counts when it was completed; any other, when it is due. */
 export function buildReport(tasks: readonly Task[], { from, to }: Period): Report {
   const counted = tasks.filter((task) => {
-    const at = Date.parse((task.status === 'done' && task.completedAt) || task.dueAt);
+    const at = countedAt(task);
     return at >= from && at <= to;
   });
   const byWorker = new Map<string, Task[]>();

@@ -1,25 +1,26 @@
-import { useState, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 import {
   DRAFT_SCHEMAS,
   KINDS,
   changesBetween,
-  sameValue,
   type ChangesInput,
   type DraftInput,
   type EntityOf,
   type RecordOf,
 } from '../../../domain';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useEngine, useOrgId, useRecord, useSyncStatus } from '../../hooks/workspace';
+import { useEngine, useOrgId, useRecord, useRecords } from '../../hooks/workspace';
 import { useParams } from '../../navigation/params';
 import { messageOf } from '../../services/api';
 import { newId } from '../../services/ids';
-import { Button, EmptyState, Loading, Page, confirm, toast } from '../ui';
-import { nameOf } from './RecordList';
-import type { Managed } from './sections';
-
-/** Problems by path, such as `name` or `items.2.label`. */
-export type Problems = Partial<Record<string, string>>;
+import { whyNeeded, type Problems } from '../../services/setupChecks';
+import type { Records } from '../../services/sync';
+import { Button, Callout, Page, confirm, toast } from '../ui';
+import { Missing } from './Missing';
+import { nameOf, type Managed } from './sections';
+import { useRecordDraft } from './useRecordDraft';
 
 export interface Form<E extends Managed, Values> {
   values: Values;
@@ -34,9 +35,11 @@ interface Props<E extends Managed, Values> {
   /** The values of a new record. Its keys are what the form edits. */
   blank: Values;
   /** Rules beyond the record's schema. */
-  check?: (values: Values, id: string) => Problems;
+  check?: (values: Values, id: string, records: Records) => Problems;
   canDelete?: (record: EntityOf[E]) => boolean;
-  deleteWarning: string;
+  deleteWarning: string | ((record: EntityOf[E]) => string | Promise<string>);
+  /** Shows a new record once it is saved, instead of going back. */
+  stayAfterCreate?: boolean;
   children: (form: Form<E, Values>) => ReactNode;
 }
 
@@ -44,91 +47,82 @@ interface Props<E extends Managed, Values> {
 export function RecordForm<E extends Managed, Values extends Partial<EntityOf[E]>>(props: Props<E, Values>) {
   const id = useParams<'UserForm'>()?.id;
   const record = useRecord(props.entity, id);
-  const loading = useSyncStatus((status) => status.loaded === 'nothing');
-  if (!id || record) return <OpenForm key={id} {...props} record={record as EntityOf[E] | undefined} />;
-  if (loading) return <Loading />;
-  return <EmptyState icon="help-circle-outline" title="Not found" hint="Go back and choose from the list." />;
+  if (id && !record) return <Missing entity={props.entity} />;
+  return <OpenForm key={id} {...props} record={record as EntityOf[E] | undefined} />;
 }
 
-function OpenForm<E extends Managed, Values extends Partial<EntityOf[E]>>({
-  entity,
-  blank,
-  check,
-  canDelete,
-  deleteWarning,
-  children,
-  record,
-}: Props<E, Values> & { record?: EntityOf[E] }) {
+function OpenForm<E extends Managed, Values extends Partial<EntityOf[E]>>(
+  props: Props<E, Values> & { record?: EntityOf[E] },
+) {
+  const { entity, record, deleteWarning } = props;
+  const navigation = useNavigation();
   const { writes } = useEngine();
+  const records = useRecords((all) => all);
   const orgId = useOrgId();
   const [id] = useState(() => record?.id ?? newId());
-  const [initial] = useState(() =>
-    record ? (Object.fromEntries(Object.entries(record).filter(([key]) => key in blank)) as Values) : blank,
-  );
-  const [values, setValues] = useState(initial);
+  const { values, before, edits, unsaved, set } = useRecordDraft(props.blank, record);
   const [tried, setTried] = useState(false);
-  const leave = useLeaveGuard(!sameValue(initial, values));
+  const [failure, setFailure] = useState<string>();
+  const page = useRef<ScrollView>(null);
+  const leave = useLeaveGuard(unsaved && !record?.deleted);
   const draft = { ...values, id, orgId };
 
   function findProblems(): Problems {
     const issues = DRAFT_SCHEMAS[entity].safeParse(draft).error?.issues ?? [];
     const found = issues.reverse().map(({ path, message }) => [path.join('.'), `This ${message}.`] as const);
-    return { ...Object.fromEntries(found), ...check?.(values, id) };
+    return { ...Object.fromEntries(found), ...props.check?.(values, id, records) };
+  }
+
+  function fail(message: string) {
+    setFailure(message);
+    page.current?.scrollTo({ y: 0 });
   }
 
   async function finish(write: Promise<void>, title: string) {
     try {
       await write;
-      toast({ kind: 'success', title });
-      leave();
     } catch (error) {
-      toast({ kind: 'error', title: 'Nothing was changed', detail: messageOf(error) });
+      return fail(messageOf(error));
     }
+    toast({ kind: 'success', title });
+    if (!record && props.stayAfterCreate) navigation.setParams({ id } as never);
+    else leave();
   }
 
   async function save() {
     setTried(true);
-    if (Object.keys(findProblems()).length > 0)
+    setFailure(undefined);
+    if (Object.values(findProblems()).some(Boolean))
       return toast({ kind: 'error', title: 'Not saved', detail: 'Correct the marked fields.' });
     const write = record
-      ? writes.update(entity, record as RecordOf[E], changesBetween<E>(initial, values) as ChangesInput[E])
+      ? writes.update(entity, record as RecordOf[E], changesBetween<E>(before, edits as Values) as ChangesInput[E])
       : writes.create(entity, draft as DraftInput[E]);
     await finish(write, 'Saved');
   }
 
-  async function remove(name: string) {
-    const question = {
-      title: `Delete “${name}”?`,
-      message: deleteWarning,
+  async function remove(stored: EntityOf[E]) {
+    const needed = entity !== 'user' && entity !== 'organization' && whyNeeded(records, entity, id);
+    if (needed) return fail(needed);
+    const sure = await confirm({
+      title: `Delete “${nameOf(stored)}”?`,
+      message: typeof deleteWarning === 'string' ? deleteWarning : await deleteWarning(stored),
       confirmLabel: 'Delete',
       destructive: true,
-    };
-    if (await confirm(question)) await finish(writes.remove(entity, id), 'Deleted');
+    });
+    if (sure) await finish(writes.remove(entity, id), 'Deleted');
   }
 
-  if (record?.deleted)
-    return (
-      <EmptyState
-        icon="delete-outline"
-        title={`This ${KINDS[entity].noun} was deleted`}
-        hint="Go back to the list."
-      />
-    );
-
+  if (record?.deleted) return <Missing entity={entity} deleted />;
   return (
-    <Page actions={<Button grow label="Save" onPress={save} />}>
-      {children({
-        values,
-        set: (changes) => setValues((current) => ({ ...current, ...changes })),
-        problems: tried ? findProblems() : {},
-        record,
-      })}
-      {record && (canDelete?.(record) ?? true) && (
+    <Page ref={page} actions={<Button grow icon="check" label="Save" onPress={save} />}>
+      {failure && <Callout kind="error" message={failure} />}
+      {props.children({ values, set, problems: tried ? findProblems() : {}, record })}
+      {record && (props.canDelete?.(record) ?? true) && (
         <Button
           variant="danger"
           icon="delete-outline"
           label={`Delete ${KINDS[entity].noun}`}
-          onPress={() => remove(nameOf(record))}
+          onPress={() => remove(record)}
         />
       )}
     </Page>

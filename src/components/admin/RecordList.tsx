@@ -1,65 +1,82 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { KINDS, type RecordOf } from '../../../domain';
-import { useList } from '../../hooks/workspace';
-import { space } from '../../theme';
+import { useList, useSyncStatus } from '../../hooks/workspace';
+import { colors, space } from '../../theme';
 import { compareNames, matcherFor, searchKey } from '../../utils/text';
-import { Button, EmptyState, MenuRow, Page, SearchBox } from '../ui';
-import { SECTIONS, type Managed } from './sections';
+import { Card, EmptyState, Icon, Loading, Page, Text } from '../ui';
+import { SearchAndAdd } from './SearchAndAdd';
+import { SECTIONS, nameOf, type Managed } from './sections';
 
 interface Props<E extends Managed> {
   entity: E;
   /** A row's second line, which is searched too. */
   describe: (record: RecordOf[E]) => string;
+  /** In place of the section's icon. */
+  leading?: (record: RecordOf[E]) => ReactNode;
+  /** A badge; never a control. */
+  trailing?: (record: RecordOf[E]) => ReactNode;
+  /** Where a row leads, if not to its form. */
+  onOpen?: (id: string) => void;
   header?: ReactElement;
 }
 
-export const nameOf = (record: RecordOf[Managed]): string => ('label' in record ? record.label : record.name);
-
-export function RecordList<E extends Managed>({ entity, describe, header }: Props<E>) {
+export function RecordList<E extends Managed>(props: Props<E>) {
+  const { entity, describe, leading, trailing } = props;
   const navigation = useNavigation();
+  const loading = useSyncStatus((status) => status.loaded === 'nothing');
   const [query, setQuery] = useState('');
   const { form, icon, title, purpose } = SECTIONS[entity as Managed];
   const matches = matcherFor(query);
   const rows = useList(entity)
-    .map((record) => ({ id: record.id, name: nameOf(record), detail: describe(record) }))
+    .map((record) => ({ id: record.id, record, name: nameOf(record), detail: describe(record) }))
     .filter(({ name, detail }) => matches(searchKey(`${name} ${detail}`)))
     .sort((a, b) => compareNames(a.name, b.name));
-  const open = (id?: string) => navigation.navigate(form, id ? { id } : undefined);
+  const open = props.onOpen ?? ((id: string) => navigation.navigate(form, { id }));
   const plural = title.toLowerCase();
+  const empty = query ? (
+    <EmptyState icon="magnify" title="Nothing matches" hint="Try fewer or other words." />
+  ) : (
+    <EmptyState icon={icon} title={`No ${plural} yet`} hint={`${purpose}. Add the first one with +.`} />
+  );
 
   return (
-    <Page
-      scroll={false}
-      actions={<Button grow icon="plus" label={`Add ${KINDS[entity].noun}`} onPress={() => open()} />}
-    >
-      <SearchBox label={`Search ${plural}`} value={query} onChangeText={setQuery} style={styles.search} />
+    <Page scroll={false}>
+      <SearchAndAdd
+        label={`Search ${plural}`}
+        query={query}
+        onSearch={setQuery}
+        add={{ label: `Add ${KINDS[entity].noun}`, onPress: () => navigation.navigate(form) }}
+      />
       <FlatList
         data={rows}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
-        ListHeaderComponent={header}
-        renderItem={({ item }) => (
-          <MenuRow icon={icon} title={item.name} subtitle={item.detail} onPress={() => open(item.id)} />
+        ListHeaderComponent={props.header}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={loading ? <Loading /> : empty}
+        renderItem={({ item: { id, record, name, detail } }) => (
+          <Card stripe={colors.primary} contentStyle={styles.row} onPress={() => open(id)}>
+            {leading?.(record) ?? <Icon name={icon} size={24} color={colors.primary} />}
+            <View style={styles.words}>
+              <Text variant="heading">{name}</Text>
+              <Text variant="caption" tone="muted">
+                {detail}
+              </Text>
+            </View>
+            {trailing?.(record)}
+            <Icon name="chevron-right" size={22} />
+          </Card>
         )}
-        ListEmptyComponent={
-          query ? (
-            <EmptyState icon="magnify" title="Nothing matches" hint="Try fewer or other words." />
-          ) : (
-            <EmptyState
-              icon={icon}
-              title={`No ${plural} yet`}
-              hint={`${purpose}. Add the first one below.`}
-            />
-          )
-        }
       />
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: space.md, marginTop: space.md },
-  list: { padding: space.md, gap: space.sm },
+  list: { flexGrow: 1, padding: space.md, paddingTop: space.xs, gap: space.sm },
+  header: { marginBottom: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm + space.xs },
+  words: { flex: 1 },
 });

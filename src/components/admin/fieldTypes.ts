@@ -10,3 +10,6 @@ export const TYPE_LABELS: Record<FieldType, string> = {
 
 export const optionsOf = <T extends string>(values: readonly T[], labels: Record<T, string>) =>
   values.map((value) => ({ value, label: labels[value] }));
+
+export const describeField = ({ type, required }: { type: FieldType; required: boolean }): string =>
+  `${TYPE_LABELS[type]} · ${required ? 'Required' : 'Optional'}`;

@@ -1,3 +1,5 @@
+import type { RecordOf } from '../../../domain';
+
 /** What an administrator manages, each with the routes of its list and its form. */
 export const SECTIONS = {
   user: {
@@ -45,3 +47,5 @@ export const SECTIONS = {
 } as const;
 
 export type Managed = keyof typeof SECTIONS;
+
+export const nameOf = (record: RecordOf[Managed]): string => ('label' in record ? record.label : record.name);

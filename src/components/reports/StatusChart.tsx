@@ -13,6 +13,9 @@ export function StatusChart({ byStatus }: Pick<Totals, 'byStatus'>) {
   }));
   return (
     <Section title="Tasks by status">
+      <Text variant="caption" tone="muted">
+        A done task counts on the day it was completed, any other on the day it is due.
+      </Text>
       <View style={styles.chart}>
         <View aria-hidden>
           <PieChart data={slices} donut radius={68} innerRadius={42} innerCircleColor={colors.surface} />

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Report } from '../../../domain/reports';
 import { useRecord } from '../../hooks/workspace';
-import { colors, radius, space } from '../../theme';
+import { colors, space } from '../../theme';
 import { formatDuration } from '../../utils/dates';
 import { formatAmount } from '../../utils/format';
 import { Section, Text } from '../ui';
@@ -18,7 +18,7 @@ function Cells({ cells, head }: { cells: string[]; head?: boolean }) {
           key={at}
           role={head ? 'columnheader' : 'cell'}
           variant={head ? 'captionStrong' : 'body'}
-          style={at === 0 ? styles.name : styles.figure}
+          style={[at === 0 ? styles.name : styles.figure, at === cells.length - 1 && styles.time]}
         >
           {cell}
         </Text>
@@ -27,44 +27,21 @@ function Cells({ cells, head }: { cells: string[]; head?: boolean }) {
   );
 }
 
-const useName = (userId: string) => useRecord('user', userId)?.name ?? 'Unknown user';
-
 function WorkerRow({ userId, tasks, byStatus, averageMs }: Worker) {
-  const name = useName(userId);
+  const name = useRecord('user', userId)?.name ?? 'Unknown user';
   return <Cells cells={[name, formatAmount(tasks), formatAmount(byStatus.done), averageText(averageMs)]} />;
 }
 
-function TimeBar({ userId, ms, longest }: { userId: string; ms: number; longest: number }) {
-  const name = useName(userId);
-  return (
-    <View accessible>
-      <Text>{`${name} · ${formatDuration(ms)}`}</Text>
-      <View style={[styles.bar, { width: `${Math.max(1, (100 * ms) / longest)}%` }]} />
-    </View>
-  );
-}
-
 export function WorkerTotals({ workers }: Pick<Report, 'workers'>) {
-  const timed = workers.flatMap(({ userId, averageMs: ms }) => (ms === null ? [] : { userId, ms }));
-  const longest = Math.max(1, ...timed.map(({ ms }) => ms));
   return (
-    <>
-      {timed.length > 0 && (
-        <Section title="Average completion time">
-          {timed.map((worker) => (
-            <TimeBar key={worker.userId} {...worker} longest={longest} />
-          ))}
-        </Section>
-      )}
-      <Section title="Worker totals">
-        <View role="table" aria-label="Worker totals">
-          <Cells head cells={['Worker', 'Tasks', 'Done', 'Avg. time']} />
-          {workers.map((worker) => (
-            <WorkerRow key={worker.userId} {...worker} />
-          ))}
-        </View>
-      </Section>
-    </>
+    <Section title="Worker totals">
+      <View role="table" aria-label="Worker totals">
+        <Cells head cells={['Worker', 'Tasks', 'Done', 'Avg. time']} />
+        {workers.map((worker) => (
+          <WorkerRow key={worker.userId} {...worker} />
+        ))}
+      </View>
+    </Section>
   );
 }
 
@@ -76,7 +53,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.border,
   },
-  name: { flex: 2 },
+  name: { flex: 2.4 },
   figure: { flex: 1, textAlign: 'right' },
-  bar: { height: 12, marginTop: space.xs, borderRadius: radius.sm, backgroundColor: colors.primaryLight },
+  time: { flex: 1.7 },
 });

@@ -2,6 +2,7 @@ import { canAdminister, isSysAdmin } from '../../../domain';
 import { DataTableRows } from '../../screens/admin/DataTableRows';
 import { DataTableForm, DataTables } from '../../screens/admin/DataTables';
 import { DirectoryForm, Directories } from '../../screens/admin/Directories';
+import { LayerImport } from '../../screens/admin/LayerImport';
 import { LayerForm, Layers } from '../../screens/admin/Layers';
 import { OrganizationForm, Organizations } from '../../screens/admin/Organizations';
 import { TaskFieldForm, TaskFields } from '../../screens/admin/TaskFields';
@@ -19,6 +20,7 @@ export type AdminParams = {
   DirectoryForm: FormParams;
   Layers: undefined;
   LayerForm: FormParams;
+  LayerImport: FormParams;
   Organizations: undefined;
   OrganizationForm: FormParams;
   TaskFields: undefined;
@@ -42,7 +44,7 @@ export const adminRoutes: RouteDefs<AdminParams> = {
   },
   DataTableRows: {
     component: DataTableRows,
-    title: 'Rows',
+    title: 'Table rows',
     path: 'settings/data-tables/:id/rows',
     allowed: canAdminister,
   },
@@ -60,6 +62,12 @@ export const adminRoutes: RouteDefs<AdminParams> = {
   },
   Layers: { component: Layers, title: 'Layers', path: 'settings/layers', allowed: canAdminister },
   LayerForm: { component: LayerForm, title: 'Layer', path: 'settings/layers/edit', allowed: canAdminister },
+  LayerImport: {
+    component: LayerImport,
+    title: 'Import GeoJSON',
+    path: 'settings/layers/import',
+    allowed: canAdminister,
+  },
   Organizations: {
     component: Organizations,
     title: 'Organizations',

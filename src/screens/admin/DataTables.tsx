@@ -1,20 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
 import type { DataTable } from '../../../domain';
+import { NameField } from '../../components/admin/NameField';
 import { RecordForm } from '../../components/admin/RecordForm';
 import { RecordList } from '../../components/admin/RecordList';
 import { RecordPicker } from '../../components/admin/RecordPicker';
-import { Button, ChoiceChips, TextField } from '../../components/ui';
+import { ChoiceChips } from '../../components/ui';
 import { useList } from '../../hooks/workspace';
+import { columnsOf } from '../../services/tableRows';
 import { formatCount } from '../../utils/format';
 
 const BLANK: Pick<DataTable, 'name' | 'layerId' | 'columns'> = { name: '', layerId: '', columns: [] };
+const FIRST_COLUMNS = 6;
 
 export function DataTables() {
-  return <RecordList entity="dataTable" describe={({ columns }) => formatCount(columns.length, 'column')} />;
+  const navigation = useNavigation();
+  const layers = useList('layer');
+  function describe(table: DataTable) {
+    const layer = layers.find(({ id }) => id === table.layerId);
+    return layer
+      ? `${layer.name} · ${formatCount(columnsOf(table, layer).length, 'column')}`
+      : 'Layer deleted';
+  }
+  return (
+    <RecordList
+      entity="dataTable"
+      describe={describe}
+      onOpen={(id) => navigation.navigate('DataTableRows', { id })}
+    />
+  );
 }
 
 export function DataTableForm() {
-  const navigation = useNavigation();
   const layers = useList('layer');
   const schemaOf = (layerId: string) => layers.find(({ id }) => id === layerId)?.schema ?? [];
   return (
@@ -22,45 +38,40 @@ export function DataTableForm() {
       entity="dataTable"
       blank={BLANK}
       check={({ layerId }) => (layerId ? {} : { layerId: 'Choose a layer.' })}
-      deleteWarning="The layer and its objects stay. So does a table that is still needed."
+      deleteWarning="The layer and its objects stay."
     >
-      {({ values: { name, layerId, columns }, set, problems, record }) => (
-        <>
-          <TextField
-            label="Name"
-            required
-            value={name}
-            error={problems.name}
-            onChangeText={(text) => set({ name: text })}
-          />
-          <RecordPicker
-            entity="layer"
-            label="Layer"
-            value={layerId || null}
-            error={problems.layerId}
-            onChange={(id) => id !== layerId && set({ layerId: id, columns: schemaOf(id) })}
-          />
-          {schemaOf(layerId).length > 0 && (
-            <ChoiceChips
-              multiple
-              label="Columns"
-              options={schemaOf(layerId).map(({ key, label }) => ({ value: key, label }))}
-              value={columns.map(({ key }) => key)}
-              onChange={(keys: string[]) =>
-                set({ columns: schemaOf(layerId).filter(({ key }) => keys.includes(key)) })
+      {(form) => {
+        const { layerId, columns } = form.values;
+        const schema = schemaOf(layerId);
+        return (
+          <>
+            <NameField form={form} />
+            <RecordPicker
+              entity="layer"
+              label="Layer"
+              disabled={form.record !== undefined}
+              hint={layerId && schema.length === 0 ? 'Give this layer attributes to get columns.' : undefined}
+              value={layerId || null}
+              error={form.problems.layerId}
+              onChange={(id) =>
+                id !== layerId && form.set({ layerId: id, columns: schemaOf(id).slice(0, FIRST_COLUMNS) })
               }
             />
-          )}
-          {record && (
-            <Button
-              variant="secondary"
-              icon="table"
-              label="View rows"
-              onPress={() => navigation.navigate('DataTableRows', { id: record.id })}
-            />
-          )}
-        </>
-      )}
+            {schema.length > 0 && (
+              <ChoiceChips
+                multiple
+                label="Columns"
+                hint="Rows are sorted by the first column. A column that you add goes last."
+                options={schema.map(({ key, label }) => ({ value: key, label }))}
+                value={columns.map(({ key }) => key)}
+                onChange={(keys: string[]) =>
+                  form.set({ columns: keys.flatMap((key) => schema.find((def) => def.key === key) ?? []) })
+                }
+              />
+            )}
+          </>
+        );
+      }}
     </RecordForm>
   );
 }

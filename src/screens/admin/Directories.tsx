@@ -1,21 +1,21 @@
-import { StyleSheet, View } from 'react-native';
-import type { Directory, DirectoryItem } from '../../../domain';
+import type { Directory } from '../../../domain';
+import { DirectoryItems } from '../../components/admin/DirectoryItems';
+import { NameField } from '../../components/admin/NameField';
 import { RecordForm } from '../../components/admin/RecordForm';
 import { RecordList } from '../../components/admin/RecordList';
-import { Button, IconButton, Section, Text, TextField } from '../../components/ui';
-import { newId } from '../../services/ids';
-import { space } from '../../theme';
-import { formatCount } from '../../utils/format';
+import { directoryProblems } from '../../services/setupChecks';
+import { formatAmount, formatCount } from '../../utils/format';
 
 const BLANK: Pick<Directory, 'name' | 'items'> = { name: '', items: [] };
 
+function describe({ items }: Directory): string {
+  const inactive = items.filter(({ active }) => !active).length;
+  const offered = formatCount(items.length - inactive, 'item');
+  return inactive > 0 ? `${offered} · ${formatAmount(inactive)} inactive` : offered;
+}
+
 export function Directories() {
-  return (
-    <RecordList
-      entity="directory"
-      describe={({ items }) => formatCount(items.filter(({ active }) => active).length, 'item')}
-    />
-  );
+  return <RecordList entity="directory" describe={describe} />;
 }
 
 export function DirectoryForm() {
@@ -23,66 +23,19 @@ export function DirectoryForm() {
     <RecordForm
       entity="directory"
       blank={BLANK}
-      deleteWarning="A directory that is still needed stays, and you are told what needs it."
+      check={(values) => directoryProblems(values)}
+      deleteWarning="Finished tasks keep the items that were chosen. This cannot be undone."
     >
-      {({ values: { name, items }, set, problems }) => {
-        const change = (id: string, changes: Partial<DirectoryItem>) =>
-          set({ items: items.map((item) => (item.id === id ? { ...item, ...changes } : item)) });
-        return (
-          <>
-            <TextField
-              label="Name"
-              required
-              value={name}
-              error={problems.name}
-              onChangeText={(text) => set({ name: text })}
-            />
-            <Section title="Items" gap={space.md}>
-              <Text tone="muted">
-                A removed item that is in use goes inactive: it stays on old records and is no longer offered.
-              </Text>
-              {items.map(({ id, label, active }, at) => (
-                <View key={id} style={styles.item}>
-                  <View style={styles.label}>
-                    <TextField
-                      label={`Item ${at + 1}${active ? '' : ' (inactive)'}`}
-                      autoFocus={label === ''}
-                      value={label}
-                      error={problems[`items.${at}.label`]}
-                      onChangeText={(text) => change(id, { label: text })}
-                    />
-                  </View>
-                  {active ? (
-                    <IconButton
-                      icon="delete-outline"
-                      label={`Remove item ${at + 1}`}
-                      onPress={() => set({ items: items.filter((item) => item.id !== id) })}
-                    />
-                  ) : (
-                    <IconButton
-                      icon="restore"
-                      label={`Offer item ${at + 1} again`}
-                      onPress={() => change(id, { active: true })}
-                    />
-                  )}
-                </View>
-              ))}
-              {problems.items && <Text tone="error">{problems.items}</Text>}
-              <Button
-                variant="secondary"
-                icon="plus"
-                label="Add item"
-                onPress={() => set({ items: [...items, { id: newId(), label: '', active: true }] })}
-              />
-            </Section>
-          </>
-        );
-      }}
+      {(form) => (
+        <>
+          <NameField form={form} />
+          <DirectoryItems
+            items={form.values.items}
+            problems={form.problems}
+            onChange={(items) => form.set({ items })}
+          />
+        </>
+      )}
     </RecordForm>
   );
 }
-
-const styles = StyleSheet.create({
-  item: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
-  label: { flex: 1 },
-});

@@ -1,10 +1,12 @@
 import type { Organization } from '../../../domain';
+import { NameField } from '../../components/admin/NameField';
 import { RecordForm } from '../../components/admin/RecordForm';
 import { RecordList } from '../../components/admin/RecordList';
-import { PickerField, SwitchRow, TextField, toast } from '../../components/ui';
-import { useList, useOrgId } from '../../hooks/workspace';
+import { Badge, PickerField, SwitchRow, toast } from '../../components/ui';
+import { useList, useOrgId, useRecords } from '../../hooks/workspace';
 import { messageOf } from '../../services/api';
 import { chooseWorkingOrg } from '../../store/workingOrg';
+import { colors } from '../../theme';
 
 const BLANK: Pick<Organization, 'name' | 'accessActive'> = { name: '', accessActive: true };
 
@@ -20,32 +22,37 @@ export function Organizations() {
     <RecordList
       entity="organization"
       describe={({ accessActive }) => (accessActive ? 'Access on' : 'Access off')}
-      header={<PickerField label="Working in" options={options} value={orgId} onChange={workIn} />}
+      trailing={({ id }) => id === orgId && <Badge label="Current" color={colors.primary} />}
+      header={
+        <PickerField
+          label="Working in"
+          hint="Tasks, the map, reports and settings show this organization."
+          options={options}
+          value={orgId}
+          onChange={workIn}
+        />
+      }
     />
   );
 }
 
 export function OrganizationForm() {
+  const people = useRecords((records) => records.all('user'));
   return (
     <RecordForm
       entity="organization"
       blank={BLANK}
+      canDelete={({ id }) => !people.some(({ orgId, deleted }) => orgId === id && !deleted)}
       deleteWarning="Only an organization with no users, layers or tasks can be deleted."
     >
-      {({ values, set, problems }) => (
+      {(form) => (
         <>
-          <TextField
-            label="Name"
-            required
-            value={values.name}
-            error={problems.name}
-            onChangeText={(name) => set({ name })}
-          />
+          <NameField form={form} />
           <SwitchRow
             label="Access"
-            hint="While it is off, only System Administrators can sign in."
-            value={values.accessActive}
-            onChange={(accessActive) => set({ accessActive })}
+            hint="While it is off, its people are locked out. Nothing is deleted, on the server or on their phones."
+            value={form.values.accessActive}
+            onChange={(accessActive) => form.set({ accessActive })}
           />
         </>
       )}

@@ -1,26 +1,17 @@
 import { FIELD_TYPES, type CustomFieldDef, type FieldType } from '../../../domain';
-import { TYPE_LABELS, optionsOf } from '../../components/admin/fieldTypes';
-import { RecordForm, type Problems } from '../../components/admin/RecordForm';
+import { TYPE_LABELS, describeField, optionsOf } from '../../components/admin/fieldTypes';
+import { RecordForm } from '../../components/admin/RecordForm';
 import { RecordList } from '../../components/admin/RecordList';
 import { RecordPicker } from '../../components/admin/RecordPicker';
 import { ChoiceChips, SwitchRow, TextField } from '../../components/ui';
+import { fieldProblems } from '../../services/setupChecks';
 
 type Values = Pick<CustomFieldDef, 'label' | 'type' | 'required' | 'directoryId' | 'dataTableId'>;
 
 const BLANK: Values = { label: '', type: 'text', required: false, directoryId: null, dataTableId: null };
 
-function check({ type, directoryId, dataTableId }: Values): Problems {
-  if (type === 'choice' && !directoryId) return { directoryId: 'Choose a directory.' };
-  return type === 'dataObjects' && !dataTableId ? { dataTableId: 'Choose a data table.' } : {};
-}
-
 export function TaskFields() {
-  return (
-    <RecordList
-      entity="fieldDef"
-      describe={({ type, required }) => `${TYPE_LABELS[type]} · ${required ? 'Required' : 'Optional'}`}
-    />
-  );
+  return <RecordList entity="fieldDef" describe={describeField} />;
 }
 
 export function TaskFieldForm() {
@@ -28,8 +19,8 @@ export function TaskFieldForm() {
     <RecordForm
       entity="fieldDef"
       blank={BLANK}
-      check={check}
-      deleteWarning="Finished tasks keep their values. A field that an open task needs stays."
+      check={(values, id, records) => fieldProblems(records, id, values)}
+      deleteWarning="Finished tasks keep their values. This cannot be undone."
     >
       {({ values, set, problems, record }) => (
         <>
@@ -45,6 +36,7 @@ export function TaskFieldForm() {
             hint={record && 'It cannot change once a task holds a value.'}
             options={optionsOf(FIELD_TYPES, TYPE_LABELS)}
             value={values.type}
+            error={problems.type}
             onChange={(type: FieldType) => set({ type, directoryId: null, dataTableId: null })}
           />
           {values.type === 'choice' && (

@@ -1,13 +1,13 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { canDispatch } from '../../../domain';
-import { buildReport, type Report } from '../../../domain/reports';
+import { buildReport } from '../../../domain/reports';
+import { Metrics } from '../../components/reports/Metrics';
 import { StatusChart } from '../../components/reports/StatusChart';
-import { WorkerTotals, averageText } from '../../components/reports/WorkerTotals';
-import { Card, Chip, ChipRow, DateRangeDialog, EmptyState, Loading, Page, Text } from '../../components/ui';
+import { TimeChart } from '../../components/reports/TimeChart';
+import { WorkerTotals } from '../../components/reports/WorkerTotals';
+import { Chip, ChipRow, DateRangeDialog, EmptyState, Loading, Page, Text } from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
 import { useList, useMe, useSyncStatus } from '../../hooks/workspace';
-import { space } from '../../theme';
 import {
   endOfDay,
   formatAge,
@@ -17,45 +17,12 @@ import {
   toDayString,
   type DayRange,
 } from '../../utils/dates';
-import { formatAmount, formatCount } from '../../utils/format';
 
 const PRESETS = [
   { label: 'Today', days: 1 },
   { label: 'Last 7 days', days: 7 },
   { label: 'Last 30 days', days: 30 },
 ];
-
-function Figures({ report }: { report: Report }) {
-  const tiles = [
-    ['Tasks', formatAmount(report.tasks)],
-    ['Done', formatAmount(report.byStatus.done)],
-    ['Average time', averageText(report.averageMs)],
-  ];
-  return (
-    <>
-      <View style={styles.tiles}>
-        {tiles.map(([label, figure]) => (
-          <Card key={label} style={styles.tile}>
-            <Text variant="title" tone="primary">
-              {figure}
-            </Text>
-            <Text variant="caption" tone="muted">
-              {label}
-            </Text>
-          </Card>
-        ))}
-      </View>
-      <StatusChart byStatus={report.byStatus} />
-      <WorkerTotals workers={report.workers} />
-      <Text variant="caption" tone="muted">
-        A done task counts on the day it was completed, any other on the day it is due. Time runs from Start
-        to Complete.
-        {report.untimed > 0 &&
-          ` The time leaves out ${formatCount(report.untimed, 'task')} with a missing or impossible span.`}
-      </Text>
-    </>
-  );
-}
 
 export function ReportsTab() {
   const me = useMe();
@@ -104,7 +71,14 @@ export function ReportsTab() {
         {[formatDayRange({ from, to }), canDispatch(me) ? 'All workers' : 'Your tasks', synced].join(' · ')}
       </Text>
       {loading && <Loading />}
-      {report.tasks > 0 && <Figures report={report} />}
+      {report.tasks > 0 && (
+        <>
+          <Metrics {...report} />
+          <StatusChart {...report} />
+          <TimeChart {...report} />
+          <WorkerTotals {...report} />
+        </>
+      )}
       {!loading && report.tasks === 0 && (
         <EmptyState
           icon="chart-box-outline"
@@ -121,8 +95,3 @@ export function ReportsTab() {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tile: { flexGrow: 1, minWidth: 96 },
-});

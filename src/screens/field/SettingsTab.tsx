@@ -5,7 +5,7 @@ import { SignOutButton } from '../../components/access/SignOutButton';
 import { SECTIONS } from '../../components/admin/sections';
 import { SyncCard } from '../../components/sync/SyncCard';
 import { TrackingSwitch } from '../../components/TrackingSwitch';
-import { Avatar, Card, MenuRow, Page, Text } from '../../components/ui';
+import { Avatar, Badge, Card, MenuRow, Page, Text } from '../../components/ui';
 import { useMe, useOrgId, useRecord } from '../../hooks/workspace';
 import { roleColors, space } from '../../theme';
 
@@ -23,20 +23,20 @@ export function SettingsTab() {
         <Avatar name={me.name} color={roleColors[me.role]} size={56} />
         <View style={styles.words}>
           <Text variant="heading">{me.name}</Text>
-          <Text tone="muted">{me.email}</Text>
-          <Text variant="caption" tone="muted">
-            {[ROLE_LABELS[me.role], organization?.name].filter(Boolean).join(' · ')}
-          </Text>
+          <Badge label={ROLE_LABELS[me.role]} color={roleColors[me.role]} />
+          {organization && <Text tone="muted">{organization.name}</Text>}
         </View>
       </Card>
-      <MenuRow
-        icon="account-circle-outline"
-        title="Profile"
-        subtitle="Your details and password"
-        onPress={() => navigation.navigate('Profile')}
-      />
-      <TrackingSwitch />
       <SyncCard />
+      <TrackingSwitch />
+      <View style={styles.menu}>
+        <MenuRow
+          icon="account-circle-outline"
+          title="Profile"
+          subtitle="Your details and password"
+          onPress={() => navigation.navigate('Profile')}
+        />
+      </View>
       {canAdminister(me) && (
         <View style={styles.menu}>
           <Text role="heading" aria-level={2} variant="overline" tone="primary">
@@ -60,6 +60,6 @@ export function SettingsTab() {
 
 const styles = StyleSheet.create({
   profile: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1 },
+  words: { flex: 1, gap: space.xs },
   menu: { gap: space.sm },
 });

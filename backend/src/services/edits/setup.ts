@@ -6,20 +6,21 @@ import {
   type Layer,
   type Operation,
 } from '../../../../domain';
+import type { SetupEntity } from '../../../../domain/setup';
 import { listRecords, scanRecords, type Meta, type Stored } from '../../db/records';
 import { allow, asDeleted, findLive, newRecord, nextVersion, type Edit } from './context';
-import { checkSetup, type SetupEntity } from './setupRules';
-import { checkUnneeded, isItemInUse } from './usage';
+import { checkSetup } from './setupRules';
+import { checkUnneeded, itemsInUse } from './usage';
 
 type SetupRecord = EntityOf[SetupEntity];
 
 /** A removed directory item that is in use goes inactive instead. */
 async function keepUsedItems(edit: Edit, directory: Directory, changes: ChangesOf['directory']) {
-  const items: NonNullable<typeof changes.items> = [];
-  for (const item of changes.items ?? []) {
-    const held = item.removed && directory.items.some(({ id }) => id === item.id);
-    items.push(held && (await isItemInUse(edit, directory, item.id)) ? { id: item.id, active: false } : item);
-  }
+  const patches = changes.items ?? [];
+  const held = new Set(directory.items.map(({ id }) => id));
+  const going = patches.filter(({ id, removed }) => removed && held.has(id)).map(({ id }) => id);
+  const used = await itemsInUse(edit, directory, going);
+  const items = patches.map((item) => (used.has(item.id) ? { id: item.id, active: false } : item));
   return { ...changes, items };
 }
 
@@ -80,6 +81,6 @@ export async function editSetup(edit: Edit, operation: Operation<SetupEntity>): 
       ? await keepUsedItems(edit, before as Directory, operation.payload.changes)
       : operation.payload.changes;
   const next = nextVersion(entity, before, changes);
-  await checkSetup(edit, entity, next, before);
+  await checkSetup(edit, entity, next, stored);
   return save(next, withRetired(stored, next));
 }

@@ -1,16 +1,18 @@
 import {
-  isFilled,
-  typeProblem,
   type AttributeDef,
   type CustomFieldDef,
   type DataTable,
   type EntityOf,
   type Layer,
 } from '../../../../domain';
-import { firstRecord } from '../../db/records';
+import {
+  attributeRetypeProblem,
+  fieldRetypeProblem,
+  isRetyped,
+  type SetupEntity,
+} from '../../../../domain/setup';
+import { firstRecord, scanRecords, type Stored } from '../../db/records';
 import { demand, findReferenced, type Edit } from './context';
-
-export type SetupEntity = 'layer' | 'dataTable' | 'directory' | 'fieldDef';
 
 /** The ids that a choice may hold; undefined for any other type. */
 async function choicesOf(edit: Edit, orgId: string, def: AttributeDef | CustomFieldDef) {
@@ -23,67 +25,64 @@ async function choicesOf(edit: Edit, orgId: string, def: AttributeDef | CustomFi
   return def.type === 'choice' ? new Set(record.items.map(({ id }) => id)) : undefined;
 }
 
-async function checkFieldDef(edit: Edit, def: CustomFieldDef, before?: CustomFieldDef): Promise<void> {
+async function checkFieldDef(edit: Edit, def: CustomFieldDef, before?: Stored<'fieldDef'>): Promise<void> {
   await choicesOf(edit, def.orgId, def);
   demand(def.type !== 'dataObjects' || def.dataTableId, `${def.label} needs a data table (dataTableId).`);
   if (def.dataTableId) await findReferenced(edit, 'dataTable', def.dataTableId, def.orgId);
 
-  if (
-    !before ||
-    (['type', 'directoryId', 'dataTableId'] as const).every((name) => before[name] === def[name])
-  )
-    return;
+  if (!before || !isRetyped(before.record, def)) return;
   const filter = { orgId: def.orgId, mentioning: def.id, includeEnded: true };
-  const task = await firstRecord(edit.writer.db, 'task', filter, ({ fields }) =>
-    fields.some(({ defId, value }) => defId === def.id && isFilled(value)),
-  );
-  demand(
-    !task,
-    `The task "${task?.title}" holds a value for ${def.label}, so its type cannot change. Add a new field.`,
-  );
+  for await (const batch of scanRecords(edit.writer.db, 'task', filter)) {
+    const problem = fieldRetypeProblem(
+      def,
+      batch.map(({ record }) => record),
+    );
+    demand(!problem, problem ?? '');
+  }
 }
 
-async function checkLayer(edit: Edit, layer: Layer, before?: Layer): Promise<void> {
+async function checkLayer(edit: Edit, layer: Layer, before?: Stored<'layer'>): Promise<void> {
   const objects = { parentId: layer.id };
-  if (before && before.geometryType !== layer.geometryType) {
+  if (before && before.record.geometryType !== layer.geometryType) {
     const object = await firstRecord(edit.writer.db, 'object', objects);
     demand(!object, `"${layer.name}" already has objects, so its geometryType cannot change.`);
   }
 
+  // Objects keep the values of a removed attribute, so one that comes back meets them again.
+  const retired = new Map(before?.meta.retired);
   const retyped: { def: AttributeDef; choices?: Set<string> }[] = [];
   for (const def of layer.schema) {
-    const old = before?.schema.find(({ key }) => key === def.key);
-    if (old?.type === def.type && old.directoryId === def.directoryId) continue;
-    retyped.push({ def, choices: await choicesOf(edit, layer.orgId, def) });
+    const old = before?.record.schema.find(({ key }) => key === def.key);
+    if (!isRetyped(old, def)) continue;
+    const choices = await choicesOf(edit, layer.orgId, def);
+    if (old || retired.has(def.key)) retyped.push({ def, choices });
   }
-  if (!before || retyped.length === 0) return;
+  if (retyped.length === 0) return;
 
-  // Objects keep the values of a removed attribute, so a new attribute may meet some too.
-  await firstRecord(edit.writer.db, 'object', objects, ({ attributes }) => {
+  for await (const batch of scanRecords(edit.writer.db, 'object', objects)) {
+    const records = batch.map(({ record }) => record);
     for (const { def, choices } of retyped) {
-      const value = attributes[def.key];
-      const fits = !isFilled(value) || (!typeProblem(def, value) && (choices?.has(String(value)) ?? true));
-      demand(
-        fits,
-        `${def.label} cannot be of type ${def.type}: an object holds "${String(value).slice(0, 80)}" there.`,
-      );
+      const problem = attributeRetypeProblem(def, choices, records);
+      demand(!problem, problem ?? '');
     }
-    return false;
-  });
+  }
 }
 
-async function checkDataTable(edit: Edit, table: DataTable, before?: DataTable): Promise<void> {
+async function checkDataTable(edit: Edit, table: DataTable, before?: Stored<'dataTable'>): Promise<void> {
   const { record: layer } = await findReferenced(edit, 'layer', table.layerId, table.orgId);
-  const moved = before !== undefined && before.layerId !== table.layerId;
+  const moved = before !== undefined && before.record.layerId !== table.layerId;
   if (moved) {
     const def = await firstRecord(edit.writer.db, 'fieldDef', { orgId: table.orgId, mentioning: table.id });
     demand(!def, `The task field "${def?.label}" uses this table, so its layer cannot change.`);
   }
+  // A column that the table already had may name what has gone since.
+  const had = before && !moved ? before.record.columns : [];
   for (const { key, directoryId } of table.columns) {
-    if (directoryId) await findReferenced(edit, 'directory', directoryId, table.orgId);
-    const known = [...layer.schema, ...(before && !moved ? before.columns : [])];
+    const old = had.find((def) => def.key === key);
+    if (directoryId && directoryId !== old?.directoryId)
+      await findReferenced(edit, 'directory', directoryId, table.orgId);
     demand(
-      known.some((def) => def.key === key),
+      old ?? layer.schema.some((def) => def.key === key),
       `columns names "${key}", which the layer "${layer.name}" does not have.`,
     );
   }
@@ -94,10 +93,10 @@ export async function checkSetup<E extends SetupEntity>(
   edit: Edit,
   entity: E,
   record: EntityOf[E],
-  before?: EntityOf[E],
+  before?: Stored<E>,
 ) {
   const checks: {
-    [Each in SetupEntity]?: (edit: Edit, record: EntityOf[Each], before?: EntityOf[Each]) => Promise<void>;
+    [Each in SetupEntity]?: (edit: Edit, record: EntityOf[Each], before?: Stored<Each>) => Promise<void>;
   } = {
     fieldDef: checkFieldDef,
     layer: checkLayer,

@@ -1,71 +1,51 @@
-import { KINDS, type Directory, type EntityOf, type Task } from '../../../../domain';
-import { findRecords, firstRecord, listRecords, scanRecords } from '../../db/records';
+import type { Directory, EntityOf } from '../../../../domain';
+import { deleteProblem, type SetupEntity } from '../../../../domain/setup';
+import { findRecords, listRecords, scanRecords, type ScanFilter } from '../../db/records';
 import { demand, type Edit } from './context';
-import type { SetupEntity } from './setupRules';
 
-const layersUsing = async ({ writer }: Edit, { id, orgId }: { id: string; orgId: string }) =>
-  (await listRecords(writer.db, 'layer', { orgId, mentioning: id })).filter(({ schema }) =>
-    schema.some(({ directoryId }) => directoryId === id),
-  );
+const QUOTED_ID = /(?<=")[\da-f-]{36}(?=")/gi;
 
-export async function isItemInUse(edit: Edit, directory: Directory, itemId: string): Promise<boolean> {
-  const { db } = edit.writer;
-  const { orgId } = directory;
-  // History counts too: it shows the label of a value that was since replaced.
-  for (const kind of ['task', 'event', 'object'] as const) {
-    if (await firstRecord(db, kind, { orgId, mentioning: itemId, includeEnded: kind === 'task' }))
-      return true;
+/** Those of a directory's items that a task, its history or an object holds. */
+export async function itemsInUse({ writer }: Edit, { id, orgId }: Directory, itemIds: string[]) {
+  const used = new Set<string>();
+  if (itemIds.length === 0) return used;
+  const wanted = new Set(itemIds);
+  const mentioning = itemIds.length === 1 ? itemIds[0] : undefined;
+  const layers = await listRecords(writer.db, 'layer', { orgId, mentioning: id });
+  const places: ['task' | 'event' | 'object', ScanFilter][] = [
+    ['task', { orgId, includeEnded: true }],
+    // History shows the label of a value that was since replaced.
+    ['event', { orgId }],
+    ...layers.map((layer): ['object', ScanFilter] => ['object', { parentId: layer.id }]),
+  ];
+  for (const [kind, filter] of places) {
+    for await (const batch of scanRecords(writer.db, kind, { ...filter, mentioning })) {
+      for (const [found] of JSON.stringify(batch).matchAll(QUOTED_ID)) if (wanted.has(found)) used.add(found);
+      if (used.size === wanted.size) return used;
+    }
   }
-  return false;
-}
-
-async function openTaskNeeding(
-  edit: Edit,
-  orgId: string,
-  defIds: Set<string>,
-  layerId?: string,
-): Promise<Task | undefined> {
-  const { db } = edit.writer;
-  for await (const batch of scanRecords(db, 'task', { orgId })) {
-    const tasks = batch.map(({ record }) => record);
-    const objects = layerId
-      ? await findRecords(
-          db,
-          'object',
-          tasks.flatMap((task) => task.serviceObjectId ?? []),
-        )
-      : [];
-    const inLayer = new Set(
-      objects.filter(({ record }) => record.layerId === layerId).map(({ record }) => record.id),
-    );
-    const task = tasks.find(
-      ({ fields, serviceObjectId }) =>
-        inLayer.has(serviceObjectId ?? '') || fields.some(({ defId }) => defIds.has(defId)),
-    );
-    if (task) return task;
-  }
-  return undefined;
+  return used;
 }
 
 /** Refuses a delete while an open task, a task field or a layer needs the record, naming it. */
 export async function checkUnneeded(
-  edit: Edit,
+  { writer: { db } }: Edit,
   entity: SetupEntity,
-  record: EntityOf[SetupEntity],
+  { id, orgId }: EntityOf[SetupEntity],
 ): Promise<void> {
-  const { db } = edit.writer;
-  const { id, orgId } = record;
-  const tables = entity === 'layer' ? await listRecords(db, 'dataTable', { orgId, mentioning: id }) : [];
-  const sources = new Set([id, ...tables.filter(({ layerId }) => layerId === id).map((table) => table.id)]);
-  const defs = (await listRecords(db, 'fieldDef', { orgId })).filter(
-    (def) => sources.has(def.directoryId ?? '') || sources.has(def.dataTableId ?? ''),
-  );
-  const refusal = (needer: string) => `This ${KINDS[entity].noun} cannot be deleted: ${needer} needs it.`;
-
-  const defIds = new Set([id, ...defs.map((def) => def.id)]);
-  const task = await openTaskNeeding(edit, orgId, defIds, entity === 'layer' ? id : undefined);
-  demand(!task, refusal(`the open task "${task?.title}"`));
-  demand(!defs[0], refusal(`the task field "${defs[0]?.label}"`));
-  const [layer] = entity === 'directory' ? await layersUsing(edit, record) : [];
-  demand(!layer, refusal(`the layer "${layer?.name}"`));
+  const openTasks = await listRecords(db, 'task', { orgId });
+  const layerIds = new Map<string, string>();
+  const objectIds = entity === 'layer' ? openTasks.flatMap((task) => task.serviceObjectId ?? []) : [];
+  while (objectIds.length > 0) {
+    for (const { record } of await findRecords(db, 'object', objectIds.splice(0, 1_000)))
+      layerIds.set(record.id, record.layerId);
+  }
+  const problem = deleteProblem(entity, id, {
+    layers: await listRecords(db, 'layer', { orgId }),
+    tables: await listRecords(db, 'dataTable', { orgId }),
+    fields: await listRecords(db, 'fieldDef', { orgId }),
+    openTasks,
+    layerIdOf: (objectId) => layerIds.get(objectId),
+  });
+  demand(!problem, problem ?? '');
 }

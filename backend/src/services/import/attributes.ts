@@ -1,17 +1,19 @@
+import { v4 as uuid } from 'uuid';
 import {
   LIMITS,
   attributeKeySchema,
-  daySchema,
   isFilled,
+  nameSchema,
   typeProblem,
   type AttributeDef,
-  type AttributeType,
   type AttributeValue,
   type Directory,
   type LayerObject,
 } from '../../../../domain';
+import type { Stored } from '../../db/records';
 import { demand } from '../edits/context';
 import type { Feature } from './geojson';
+import { TOO_MANY_ATTRIBUTES, type PropertyTypes } from './survey';
 
 /** An attribute and the file's property that fills it, if any. */
 export interface Column {
@@ -22,40 +24,29 @@ export interface Column {
 }
 
 const fold = (text: string) => text.trim().toLowerCase();
-const asText = (value: unknown) => (typeof value === 'string' ? value : JSON.stringify(value));
 
-function typeOf(value: unknown): AttributeType | undefined {
-  if (value === null || value === '') return undefined;
-  if (typeof value === 'number') return 'number';
-  return typeof value === 'string' && value.length === 10 && daySchema.safeParse(value).success
-    ? 'date'
-    : 'text';
+function newColumn(property: string, type: AttributeDef['type']): Column {
+  const label = nameSchema.safeParse(property).data;
+  demand(
+    label,
+    `"${property.slice(0, LIMITS.nameLength)}" cannot be the name of an attribute. Rename that property.`,
+  );
+  const key = attributeKeySchema.safeParse(property).data ?? uuid();
+  return { def: { key, label, type, required: false, directoryId: null }, property };
 }
 
-/** Each property's type: that of all its values, or text where they differ. */
-function propertyTypes(features: Feature[]) {
-  const types = new Map<string, AttributeType | undefined>();
-  for (const { properties } of features) {
-    for (const [name, value] of Object.entries(properties)) {
-      // Parsing has already rounded it, so loading it would store a different number.
-      demand(
-        !Number.isInteger(value) || Number.isSafeInteger(value),
-        `"${name}" holds a number too long to keep exactly. Export that property as text.`,
-      );
-      const known = types.get(name);
-      if (known === 'text') continue;
-      const type = typeOf(value) ?? known;
-      types.set(name, known && known !== type ? 'text' : type);
-    }
-  }
-  return types;
-}
-
-/** The layer's attributes, matched to properties by key or label, then one for each property left over. */
-export function columnsFor(schema: AttributeDef[], features: Feature[], directories: Directory[]): Column[] {
-  const left = propertyTypes(features);
-  const keys = new Set(schema.map(({ key }) => key));
-  const columns = schema.map((def): Column => {
+/**
+ * The layer's attributes, matched to properties by key or label, then one for each property left over.
+ * An attribute that an administrator removed does not come back.
+ */
+export function columnsFor(
+  { record, meta }: Stored<'layer'>,
+  types: PropertyTypes,
+  directories: Directory[],
+) {
+  const left = new Map(types);
+  const keys = new Set(record.schema.map(({ key }) => key));
+  const columns = record.schema.map((def): Column => {
     const property = left.has(def.key)
       ? def.key
       : [...left.keys()].find((name) => !keys.has(name) && fold(name) === fold(def.label));
@@ -63,34 +54,24 @@ export function columnsFor(schema: AttributeDef[], features: Feature[], director
     const items = directories.find(({ id }) => id === def.directoryId)?.items;
     return { def, property, items: items && new Map(items.map(({ id, label }) => [fold(label), id])) };
   });
-  demand(
-    columns.length + left.size <= LIMITS.attributes,
-    `A layer can have at most ${LIMITS.attributes} attributes. Export the file with fewer properties.`,
-  );
-  for (const [key, type = 'text'] of left) {
-    demand(
-      key.trim() && attributeKeySchema.safeParse(key).success,
-      `"${key.slice(0, LIMITS.nameLength)}" cannot be the name of an attribute. Rename that property.`,
-    );
-    columns.push({
-      def: { key, label: key.trim(), type, required: false, directoryId: null },
-      property: key,
-    });
-  }
-  return columns;
+  const ignored = (meta.retired ?? []).map(([key]) => key).filter((key) => left.delete(key));
+  demand(columns.length + left.size <= LIMITS.attributes, TOO_MANY_ATTRIBUTES);
+  const added = [...left].map(([property, type = 'text']) => newColumn(property, type));
+  return { columns: [...columns, ...added], added: added.map(({ def }) => def), ignored };
 }
 
-/** A feature's attribute values, or why the layer cannot hold them. */
+function valueOf(raw: unknown, { type }: AttributeDef): AttributeValue {
+  if (raw === null || typeof raw === 'string') return raw;
+  return type === 'number' && typeof raw === 'number' ? raw : JSON.stringify(raw);
+}
+
+/** The filled values of a feature, or why the layer cannot hold them. */
 export function attributesOf({ properties }: Feature, columns: Column[]): LayerObject['attributes'] | string {
   const attributes: LayerObject['attributes'] = {};
   for (const { def, property, items } of columns) {
-    const raw = property !== undefined && Object.hasOwn(properties, property) ? properties[property] : null;
-    let value: AttributeValue =
-      raw === null || (def.type === 'number' && Number.isFinite(raw)) ? (raw as number | null) : asText(raw);
-    if (!isFilled(value)) {
-      if (def.required) return `${def.label} is required.`;
-      continue;
-    }
+    if (property === undefined || !Object.hasOwn(properties, property)) continue;
+    let value = valueOf(properties[property], def);
+    if (!isFilled(value)) continue;
     if (typeof value === 'string' && value.length > LIMITS.textLength)
       return `${def.label} must be at most ${LIMITS.textLength} characters.`;
     if (def.type === 'choice') value = items?.get(fold(String(value))) ?? null;

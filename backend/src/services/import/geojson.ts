@@ -8,82 +8,102 @@ import {
   type Geometry,
 } from '../../../../domain';
 import { demand } from '../edits/context';
+import { streamFeatures } from './jsonStream';
+import type { Skips } from './skips';
 
 export interface Feature {
   /** Its place in the file, from 1. */
   place: number;
-  id: unknown;
+  id?: string;
   geometry: Geometry;
   properties: Record<string, unknown>;
 }
 
-export interface Skip {
-  place: number;
-  reason: string;
-}
-
 const WGS84 = /(CRS:?84h?|EPSG\D.*\b(4326|4979))$|^EPSG:(4326|4979)$/i;
 const EXPORT_AGAIN = 'Export it again as WGS84 (EPSG:4326).';
-
-const crs = z.object({ properties: z.record(z.string(), z.unknown()) }).nullish();
-const fileSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('FeatureCollection'), crs, features: z.array(z.unknown()) }),
-  z.looseObject({ type: z.literal('Feature'), crs }),
-]);
-const featureSchema = z.object({
-  type: z.literal('Feature'),
-  id: z.unknown().optional(),
-  geometry: z.looseObject({ type: z.string() }).nullish(),
-  properties: z.record(z.string(), z.unknown()).nullish(),
-});
-
-function parseJson(bytes: Uint8Array): unknown {
-  try {
-    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
-  } catch (error) {
-    throw new Refusal(
-      'invalid',
-      error instanceof SyntaxError
-        ? 'The file is not GeoJSON: it is not complete, valid JSON.'
-        : 'The file is not UTF-8 text. Save it as GeoJSON with the UTF-8 encoding.',
-    );
-  }
-}
-
 const OUT_OF_RANGE = 'Coordinates are not WGS84 longitude and latitude.';
+/** Where QGIS and ArcGIS put a feature's id when they do not write `id`. */
+const ID_PROPERTY = /^(id|fid|objectid|globalid)$/i;
 
-function readFeature(raw: unknown, place: number): Feature | Skip {
-  const feature = featureSchema.safeParse(raw).data;
-  if (!feature) return { place, reason: 'Not a GeoJSON feature.' };
-  if (!feature.geometry) return { place, reason: 'No geometry.' };
-  if (!Object.hasOwn(BASE_TYPE, feature.geometry.type))
-    return { place, reason: 'Not a point, line or polygon.' };
-  const { data: geometry, error } = geometrySchema.safeParse(feature.geometry);
-  if (geometry) return { place, id: feature.id, geometry, properties: feature.properties ?? {} };
-  const outside = error.issues.some((issue) => 'origin' in issue && issue.origin === 'number');
-  return { place, reason: outside ? OUT_OF_RANGE : 'The geometry is empty or malformed.' };
+const crsSchema = z.object({ properties: z.record(z.string(), z.unknown()) });
+
+const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+function checkProjection(crs: unknown): void {
+  if (crs == null) return;
+  const { name, code, href } = crsSchema.safeParse(crs).data?.properties ?? { name: crs };
+  const named = name ?? href ?? `EPSG:${String(code)}`;
+  const projection = (typeof named === 'string' ? named : JSON.stringify(named)).slice(0, 200);
+  demand(WGS84.test(projection), `The file uses the projection ${projection}. ${EXPORT_AGAIN}`);
 }
 
-/** The usable features of a file and why the others are not. Refuses a file that is wrong as a whole. */
-export function readGeoJson(bytes: Uint8Array): { features: Feature[]; skips: Skip[] } {
-  const file = fileSchema.safeParse(parseJson(bytes)).data;
-  demand(file, 'The file is not GeoJSON: it holds no FeatureCollection or Feature.');
-  if (file.crs) {
-    const { name, code, href } = file.crs.properties;
-    const projection = String(name ?? href ?? `EPSG:${String(code)}`).slice(0, 200);
-    demand(WGS84.test(projection), `The file uses the projection ${projection}. ${EXPORT_AGAIN}`);
-  }
-  const all = file.type === 'Feature' ? [file] : file.features;
-  demand(all.length > 0, 'The file holds no features.');
-  if (all.length > IMPORT_LIMITS.features) throw new Refusal('too_large', IMPORT_LIMIT_TEXT);
+/** Reprojection leaves edges such as 180.00000000000006. */
+function snapToEdges(coordinates: unknown): unknown {
+  if (!Array.isArray(coordinates)) return coordinates;
+  return coordinates.map((value: unknown, axis) => {
+    if (typeof value !== 'number') return snapToEdges(value);
+    const edge = [180, 90][axis] ?? Infinity;
+    return Math.abs(value) > edge && Math.abs(value) < edge + 1e-6 ? Math.sign(value) * edge : value;
+  });
+}
 
-  const read = all.map((raw, at) => readFeature(raw, at + 1));
-  const features = read.filter((each) => 'geometry' in each);
-  const skips = read.filter((each) => 'reason' in each);
+function readGeometry(raw: unknown): Geometry | string {
+  if (raw == null) return 'No geometry.';
+  if (!isObject(raw) || !Object.hasOwn(BASE_TYPE, String(raw.type))) return 'Not a point, line or polygon.';
+  const plain = geometrySchema.safeParse(raw).data;
+  if (plain) return plain;
+  const { data, error } = geometrySchema.safeParse({ ...raw, coordinates: snapToEdges(raw.coordinates) });
+  if (data) return data;
+  const outside = error.issues.some((issue) => 'origin' in issue && issue.origin === 'number');
+  return outside ? OUT_OF_RANGE : 'The geometry is empty or malformed.';
+}
+
+/** The feature, or why it is skipped. */
+function readFeature(raw: unknown, place: number): Feature | string {
+  if (!isObject(raw) || raw.type !== 'Feature') return 'Not a GeoJSON feature.';
+  const geometry = readGeometry(raw.geometry);
+  if (typeof geometry === 'string') return geometry;
+  // PHP writes an empty object as a list.
+  const none = raw.properties == null || (Array.isArray(raw.properties) && raw.properties.length === 0);
+  const properties = none ? {} : raw.properties;
+  if (!isObject(properties)) return 'Its properties are not a set of named values.';
+  const id = raw.id ?? properties[Object.keys(properties).find((name) => ID_PROPERTY.test(name)) ?? 'id'];
+  const usable = typeof id === 'number' || (typeof id === 'string' && id !== '');
+  return { place, id: usable ? String(id) : undefined, geometry, properties };
+}
+
+/** Yields a file's usable features and notes the others. Refuses a file that is wrong as a whole. */
+export async function* readGeoJson(
+  chunks: AsyncIterable<Uint8Array>,
+  skips: Skips,
+): AsyncGenerator<Feature[]> {
+  const members: Record<string, unknown> = {};
+  let [places, usable] = [0, 0];
+  const read = (raws: unknown[]) =>
+    raws.flatMap((raw) => {
+      const feature = readFeature(raw, ++places);
+      if (typeof feature === 'string') skips.add(places, feature);
+      else usable += 1;
+      return typeof feature === 'string' ? [] : feature;
+    });
+
+  for await (const raws of streamFeatures(chunks, members)) {
+    checkProjection(members.crs);
+    if (places + raws.length > IMPORT_LIMITS.features) throw new Refusal('too_large', IMPORT_LIMIT_TEXT);
+    yield read(raws);
+  }
+  if (members.type === 'Feature') yield read([members]);
+  else
+    demand(
+      members.type === 'FeatureCollection',
+      'The file is not GeoJSON: it holds no FeatureCollection or Feature.',
+    );
+
+  demand(places > 0, 'The file holds no features.');
   // In a projected file, the few positions near its origin would pass for degrees.
   demand(
-    skips.filter(({ reason }) => reason === OUT_OF_RANGE).length <= features.length,
+    skips.countOf(OUT_OF_RANGE) <= usable,
     `The file's coordinates are not longitude and latitude, so it uses another projection. ${EXPORT_AGAIN}`,
   );
-  return { features, skips };
 }

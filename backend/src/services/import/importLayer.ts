@@ -1,122 +1,115 @@
-import { createHash } from 'node:crypto';
-import { v4 as uuid } from 'uuid';
 import {
-  BASE_TYPE,
-  LIMITS,
-  canAdminister,
-  canSeeOrganization,
+  IMPORT_IDS_UNCLEAR,
+  Refusal,
+  sameValue,
+  type ImportOptions,
   type ImportReport,
-  type LayerObject,
+  type Layer,
   type User,
 } from '../../../../domain';
-import { findRecord, findRecords, listRecords } from '../../db/records';
+import { firstRecord, listRecords, type Stored } from '../../db/records';
 import type { Db } from '../../db/schema';
 import { write } from '../../db/writer';
 import type { Backend } from '../backend';
-import { allow, demand, notFound } from '../edits/context';
-import { attributesOf, columnsFor } from './attributes';
-import { readGeoJson, type Feature, type Skip } from './geojson';
+import { demand } from '../edits/context';
+import { columnsFor } from './attributes';
+import { readGeoJson } from './geojson';
+import { Identities } from './identity';
+import { decide, firstStranger, type Mapping } from './merge';
+import { Skips } from './skips';
+import { Spool } from './spool';
+import { Survey } from './survey';
+import { findLayerToFill } from './target';
 
-const BATCH = 1_000;
-const PLACES_SHOWN = 10;
-
-/** The layer, if `user` may fill it. */
-export async function findLayerToFill(db: Db, user: User, layerId: string) {
-  allow(canAdminister(user), 'Only administrators can import into a layer.');
-  const layer = await findRecord(db, 'layer', layerId);
-  if (!layer || layer.record.deleted || !canSeeOrganization(user, layer.orgId)) throw notFound('layer');
-  return layer;
+async function planFor(db: Db, stored: Stored<'layer'>, survey: Survey, skips: Skips) {
+  const { record, orgId } = stored;
+  const { commonest } = survey;
+  const geometryType = record.version === 0 ? commonest : record.geometryType;
+  demand(geometryType, `No feature of the file can be loaded. ${skips.list()[0]?.reason}`);
+  const types = survey.typesOf(geometryType);
+  demand(
+    types || !commonest,
+    `The file holds ${commonest}s, but "${record.name}" is a ${geometryType} layer. Import it into a ${commonest} layer.`,
+  );
+  const plan = columnsFor(stored, types ?? new Map(), await listRecords(db, 'directory', { orgId }));
+  return { ...plan, layer: { ...record, geometryType, schema: [...record.schema, ...plan.added] } };
 }
 
-/** Ids follow from content, so a retry finds its objects. Equal features of one file are numbered apart. */
-function idMaker(layerId: string) {
-  const seen = new Map<string, number>();
-  return ({ id, geometry, properties }: Feature) => {
-    const sorted = Object.entries(properties).sort(([a], [b]) => (a < b ? -1 : 1));
-    const content = createHash('sha256')
-      .update(JSON.stringify([layerId, id, geometry, sorted]))
-      .digest('base64');
-    const copy = seen.get(content) ?? 0;
-    seen.set(content, copy + 1);
-    return uuid({ random: createHash('sha256').update(`${content}/${copy}`).digest() });
-  };
-}
-
-function byReason(skips: Skip[]): ImportReport['skipped'] {
-  const groups = new Map<string, ImportReport['skipped'][number]>();
-  for (const { reason, place } of skips) {
-    const group = groups.get(reason) ?? { reason, count: 0, features: [] };
-    groups.set(reason, group);
-    if (++group.count <= PLACES_SHOWN) group.features.push(place);
+async function checkIds(db: Db, spool: Spool, mapping: Mapping): Promise<void> {
+  if (!(await firstRecord(db, 'object', { parentId: mapping.layer.id, includeEnded: true }))) return;
+  for await (const batch of spool.batches()) {
+    const stranger = await firstStranger(db, batch, mapping);
+    demand(
+      !stranger,
+      `Feature no. ${stranger?.place} has the id ${stranger?.id}, as does an object of the layer in another place. ${IMPORT_IDS_UNCLEAR}`,
+    );
   }
-  return [...groups.values()];
 }
 
-/** Adds a GeoJSON file's features to a layer, in one transaction. */
-export function importLayer(
+const shapeOf = ({ geometryType, schema }: Layer) => ({ geometryType, schema });
+
+/**
+ * Loads a GeoJSON file into a layer. Nothing is written until the whole file has been read and accepted.
+ * It then goes in short transactions, so that others can write meanwhile; sending it again finishes a broken-off run.
+ */
+export async function importLayer(
   { db }: Backend,
   user: User,
   layerId: string,
-  file: Uint8Array,
+  options: ImportOptions,
+  file: AsyncIterable<Uint8Array>,
 ): Promise<ImportReport> {
-  const { features, skips } = readGeoJson(file);
-  return write(db, async (writer) => {
-    const { record: layer, orgId, meta } = await findLayerToFill(writer.db, user, layerId);
-    const fitting: Feature[] = [];
-    for (const feature of features) {
-      const type = BASE_TYPE[feature.geometry.type];
-      if (type === layer.geometryType) fitting.push(feature);
-      else skips.push({ place: feature.place, reason: `A ${type}, in a ${layer.geometryType} layer.` });
-    }
-    if (fitting.length === 0 && features[0]) {
-      const type = BASE_TYPE[features[0].geometry.type];
-      demand(
-        false,
-        `The file holds ${type}s, but "${layer.name}" is a ${layer.geometryType} layer. Import it into a ${type} layer.`,
-      );
-    }
-
-    const columns = columnsFor(layer.schema, fitting, await listRecords(writer.db, 'directory', { orgId }));
-    const idOf = idMaker(layer.id);
-    const updatedAt = new Date().toISOString();
-    let [loaded, alreadyLoaded] = [0, 0];
-    for (let start = 0; start < fitting.length; start += BATCH) {
-      const batch = fitting.slice(start, start + BATCH).map((feature) => ({ feature, id: idOf(feature) }));
-      const stored = await findRecords(
-        writer.db,
-        'object',
-        batch.map(({ id }) => id),
-      );
-      const known = new Set(stored.map(({ record }) => record.id));
-      const entries: { record: LayerObject; orgId: string }[] = [];
-      for (const { feature, id } of batch) {
-        if (known.has(id)) continue;
-        const { place, geometry } = feature;
-        const attributes = attributesOf(feature, columns);
-        if (typeof attributes === 'string') {
-          skips.push({ place, reason: attributes });
-          continue;
-        }
-        const record = { id, version: 1, layerId: layer.id, geometry, attributes, deleted: false, updatedAt };
-        if (Buffer.byteLength(JSON.stringify(record)) <= LIMITS.recordBytes) entries.push({ record, orgId });
-        else
-          skips.push({ place, reason: `Larger than ${LIMITS.recordBytes / 1000} kB. Simplify the shape.` });
+  await findLayerToFill(db, user, layerId, options);
+  const [skips, survey, identities] = [new Skips(), new Survey(), new Identities(layerId)];
+  const spool = await Spool.open();
+  try {
+    for await (const features of readGeoJson(file, skips)) {
+      for (const feature of features) {
+        survey.add(feature);
+        identities.note(feature);
       }
-      await writer.putAll('object', entries);
-      loaded += entries.length;
-      alreadyLoaded += known.size;
+      await spool.add(features);
     }
+    const before = await findLayerToFill(db, user, layerId, options);
+    const { layer, columns, added, ignored } = await planFor(db, before, survey, skips);
+    const mapping = { layer, columns, identities };
+    if (!options.ids) await checkIds(db, spool, mapping);
 
-    const added = loaded > 0 ? columns.slice(layer.schema.length).map(({ def }) => def) : [];
-    if (added.length > 0) {
-      const next = { ...layer, schema: [...layer.schema, ...added], version: layer.version + 1 };
-      await writer.put('layer', next, { orgId, meta });
+    const counts = { loaded: 0, updated: 0, alreadyLoaded: 0, keptEdits: 0 };
+    for await (const batch of spool.batches()) {
+      const outcomes = await write(db, async (writer) => {
+        const { record, orgId, meta } = await findLayerToFill(writer.db, user, layerId, options);
+        const ready = record.version > 0 && sameValue(shapeOf(record), shapeOf(layer));
+        if (!ready && !sameValue(shapeOf(record), shapeOf(before.record)))
+          throw new Refusal('unavailable', 'The layer was changed while the file was loading.');
+
+        const decided = await decide(writer.db, batch, mapping, options.ids);
+        const entries = decided.flatMap((each) => ('record' in each ? { ...each, orgId } : []));
+        if (!ready && entries.length > 0)
+          await writer.put(
+            'layer',
+            { ...record, ...shapeOf(layer), version: record.version + 1 },
+            { orgId, meta },
+          );
+        await writer.putAll('object', entries);
+        return decided;
+      });
+      for (const outcome of outcomes) {
+        if (outcome.result === 'skipped') skips.add(outcome.place, outcome.reason);
+        else {
+          counts[outcome.result] += 1;
+          counts.keptEdits += outcome.keptEdits;
+        }
+      }
     }
-    return {
-      loaded,
-      alreadyLoaded,
-      skipped: byReason(skips),
-      addedAttributes: added.map(({ label }) => label),
-    };
-  });
+    const wrote = counts.loaded + counts.updated > 0;
+    demand(
+      wrote || counts.alreadyLoaded > 0 || layer.version > 0,
+      `No feature of the file can be loaded. ${skips.list()[0]?.reason}`,
+    );
+    const addedAttributes = wrote ? added.map(({ label }) => label) : [];
+    return { ...counts, skipped: skips.list(), addedAttributes, ignoredProperties: ignored };
+  } finally {
+    await spool.close();
+  }
 }
