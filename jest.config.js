@@ -26,6 +26,8 @@ const deviceStandIns = fs
   .filter((name) => /\.tsx?$/.test(name))
   .map((name) => path.join(devicesDir, name));
 
+const nodeFolders = ['domain', 'backend', 'sync', ...(process.env.TEST_DATABASE_URL ? ['postgres'] : [])];
+
 const common = {
   resolver: '<rootDir>/tests/support/resolver.js',
   modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/bench/node_modules/'],
@@ -48,7 +50,7 @@ module.exports = {
       ...common,
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/tests/{domain,backend,sync}/**/*.test.ts'],
+      testMatch: [`<rootDir>/tests/{${nodeFolders}}/**/*.test.ts`],
       transform: {
         '\\.[jt]sx?$': [
           'babel-jest',

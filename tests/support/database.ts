@@ -2,11 +2,11 @@ import { randomBytes } from 'node:crypto';
 import path from 'node:path';
 import { Client } from 'pg';
 
-async function onServer(connectionString, statement) {
+export async function onServer(connectionString, statement) {
   const client = new Client({ connectionString });
   await client.connect();
   try {
-    await client.query(statement);
+    return await client.query(statement);
   } finally {
     await client.end();
   }
@@ -17,7 +17,10 @@ async function freshPostgres(serverUrl) {
   await onServer(serverUrl, `create database ${name}`);
   const url = new URL(serverUrl);
   url.pathname = name;
-  return { setting: { postgres: url.href }, drop: () => onServer(serverUrl, `drop database ${name}`) };
+  return {
+    setting: { postgres: url.href },
+    drop: () => onServer(serverUrl, `drop database ${name} with (force)`),
+  };
 }
 
 /**

@@ -2,19 +2,29 @@ import fs from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { databaseFile, ensureWritable, hasDatabase, mediaFolder, notInitialized } from './dataFolder';
-import { Failure, codeOf } from './failure';
+import { Failure } from './failure';
 import type { DataOptions } from './options';
 
-function copyFolder(from: string, to: string): void {
-  fs.mkdirSync(to, { recursive: true });
+function flush(place: string): void {
+  const handle = fs.openSync(place, 'r+');
+  try {
+    fs.fsyncSync(handle);
+  } finally {
+    fs.closeSync(handle);
+  }
+}
+
+/** Dotted names hold work in progress, which the database never names. */
+function copyMedia(from: string, to: string): void {
+  fs.mkdirSync(to, { mode: 0o700 });
   for (const entry of fs.readdirSync(from, { withFileTypes: true })) {
-    const copy = entry.isDirectory() ? copyFolder : fs.copyFileSync;
-    const source = path.join(from, entry.name);
-    try {
-      copy(source, path.join(to, entry.name));
-    } catch (error) {
-      // An upload in progress moves its temporary file; the snapshot names no such file.
-      if (codeOf(error) !== 'ENOENT' || fs.existsSync(source)) throw error;
+    if (entry.name.startsWith('.') || entry.name === 'lost+found') continue;
+    const [source, target] = [path.join(from, entry.name), path.join(to, entry.name)];
+    if (entry.isDirectory()) {
+      copyMedia(source, target);
+    } else {
+      fs.copyFileSync(source, target, fs.constants.COPYFILE_FICLONE);
+      flush(target);
     }
   }
 }
@@ -33,13 +43,16 @@ export function backup({ data, databaseUrl, to }: DataOptions & { to: string }):
   if (fs.readdirSync(target).length > 0) throw new Failure(`${target} is not empty. Choose a new folder.`);
 
   const snapshot = `${databaseFile(target)}.partial`;
+  // The folder may be an existing one that others can read, and the database holds the signing key.
+  fs.writeFileSync(snapshot, '', { mode: 0o600 });
   const database = new Database(databaseFile(data), { fileMustExist: true });
   try {
     database.prepare('vacuum into ?').run(snapshot);
   } finally {
     database.close();
   }
-  copyFolder(mediaFolder(data), mediaFolder(target));
+  copyMedia(mediaFolder(data), mediaFolder(target));
+  flush(snapshot);
   fs.renameSync(snapshot, databaseFile(target));
   console.log(`Backed up to ${target}`);
 }

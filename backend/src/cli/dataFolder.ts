@@ -52,6 +52,9 @@ export async function withData(
   ensureWritable(data);
   ensureWritable(mediaDir);
   const database = databaseUrl ? { postgres: databaseUrl } : { sqlite: databaseFile(data) };
+  // SQLite would make the file, and its log, readable by everyone who can enter the folder.
+  if (database.sqlite && !hasDatabase(data))
+    fs.writeFileSync(database.sqlite, '', { mode: 0o600, flag: 'a' });
   // Standard output is kept for what a script would read.
   const log = pino(
     {
