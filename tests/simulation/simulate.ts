@@ -1,162 +1,142 @@
-import axios from 'axios';
 import assert from 'node:assert/strict';
-import { createHash, randomUUID } from 'node:crypto';
-import { Refusal, movesFor } from '../../domain';
-import { NotSaved } from '../../src/services/sync';
-import { seedCrew } from '../support/crew';
-import { manualClock, memoryStorage, openDevice } from '../support/memoryDevice';
-import { startStandIn } from '../support/standIn';
+import { findRecord } from '../../backend/src/db/records';
+import { PAGE } from '../../backend/src/services/sync';
+import { photoBytes } from '../support/memoryDevice';
+import { check, checkApp } from './checks';
+import { boot, devicesOf, settle } from './devices';
+import { dice } from './dice';
+import { network } from './network';
+import { work } from './work';
 
-const STEPS = 40;
-const overNetwork = axios.getAdapter('http');
+const STEPS = 120;
+const FULL_PAGE = PAGE.rows;
 
-function dice(seed) {
-  let throws = 0;
-  const next = () => createHash('md5').update(`${seed}/${throws++}`).digest().readUInt32LE() / 2 ** 32;
-  return { chance: (odds) => next() < odds, pick: (list) => list[Math.floor(next() * list.length)] };
-}
-
-/** Loses requests and replies, and answers in the server's place, until the world heals. */
-const badNetwork = (random, world) => async (config) => {
-  const fault = !world.healed && random.chance(0.3) && random.pick(['request', 'reply', 'portal', 'proxy']);
-  if (fault === 'portal') return { status: 200, data: '<html>Log in</html>', headers: {}, config };
-  if (fault === 'proxy')
-    throw new axios.AxiosError('Bad gateway', '', config, null, { status: 502, data: '' });
-  if (!fault) return overNetwork(config);
-  if (fault === 'reply') await overNetwork(config).catch(() => undefined);
-  throw new axios.AxiosError('Network Error');
+/** Everything that can happen at a step, with how likely it is. */
+const EVENTS = {
+  work: [40, work],
+  traffic: [105, ({ net }) => net.step()],
+  wait: [10, ({ random }, app) => app.clock.advance(random.pick([1_000, 5_000, 30_000, 900_000]))],
+  syncNow: [6, (_world, app) => void app.engine.syncNow()],
+  signal: [
+    5,
+    ({ random }, { device }) => {
+      device.online = random.chance(0.6);
+      for (const { engine } of device.apps) engine.hintConnection(device.online);
+    },
+  ],
+  focus: [3, (_world, { device, peers }) => device.browser && (device.browser.focused = peers)],
+  kill: [
+    7,
+    ({ random }, { life }) =>
+      Object.assign(life, { writesLeft: random.below(6), lastWriteLands: random.chance(0.5) }),
+  ],
+  storage: [5, ({ random }, { device }) => (device.disk.full = random.chance(0.4))],
+  clockJump: [2, ({ random }, { clock }) => (clock.wall = random.pick([0, 1.8e12, 4e12]))],
+  damage: [
+    0.5,
+    ({ random }, app) => {
+      const { values } = app.device.disk;
+      const key = random.pick([...values.keys()].filter((each) => each.startsWith('cache:')));
+      if (!key) return;
+      values.set(key, values.get(key).slice(0, 20));
+      app.life.dead = true;
+    },
+  ],
+  restart: [1, ({ net, office }) => (net.cutAll(), office.restart())],
+  backup: [
+    1.5,
+    async (world) =>
+      (world.backup = { tables: await world.office.backup(), versions: [...world.objectVersions] }),
+  ],
+  restore: [
+    1,
+    async (world) => {
+      if (!world.backup) return;
+      world.net.cutAll();
+      await world.office.restore(world.backup.tables);
+      Object.assign(world, { restored: true, objectVersions: [...world.backup.versions] });
+    },
+  ],
 };
+const WEIGHTS = Object.fromEntries(Object.entries(EVENTS).map(([name, [weight]]) => [name, weight]));
 
-/** Once `writesLeft` runs out nothing more is stored, as if the app had been killed there. */
-function mortal(disk) {
-  const life = { writesLeft: Infinity };
-  const guard =
-    (write) =>
-    (...args) =>
-      life.writesLeft-- > 0 ? write(...args) : Promise.reject(new Error('killed'));
-  return Object.assign(life, { ...disk, set: guard(disk.set), remove: guard(disk.remove) });
+/** Notes what the server did, whether or not the device hears of it. Objects have no history of their own. */
+async function observe({ arrivals, objectVersions, office, sabotage }, { url, data }, send) {
+  if (url === '/media') arrivals.add(data.get('id'));
+  if (url !== '/outbox') return send();
+  const { id, kind, payload } = JSON.parse(data);
+  arrivals.add(id);
+  await sabotage.beforeItem?.(office.db, id);
+  const reply = await send();
+  const stored = kind.startsWith('object.') && (await findRecord(office.db, 'object', payload.id));
+  if (stored) objectVersions.push(stored.record);
+  return reply;
 }
 
-/** One random write. Returns a text that it alone carries, if it has one. */
-async function act(random, { engine, records, writes }, { workers, defId }) {
-  const { user } = engine.status;
-  const mark = randomUUID();
-  const task = random.pick(records.all('task'));
-  const assigneeId = random.pick(workers);
-  if (user.role !== 'worker' && (!task || random.chance(0.25))) {
-    const draft = {
-      id: randomUUID(),
-      title: 'Job',
-      address: mark,
-      assigneeId,
-      dueAt: '2030-01-01T00:00:00Z',
-    };
-    // Long enough that the cache spans several chunks.
-    await writes.create('task', { ...draft, description: 'x'.repeat(9_000), fields: [{ defId }] });
-    return mark;
-  }
-  if (!task) return undefined;
-  if (random.chance(0.55)) {
-    await writes.update('task', task, { fields: [{ defId, value: mark }] });
-    return mark;
-  }
-  const status = random.pick(movesFor(user, task));
-  const reassigns = user.role !== 'worker' && random.chance(0.7);
-  await writes.update(
-    'task',
-    task,
-    reassigns ? { assigneeId } : { status, ...(status === 'rejected' && { rejectReason: 'No access' }) },
-  );
-  return undefined;
+async function drain({ net }) {
+  for (let steps = 0; await settle().then(net.step); steps++)
+    assert.ok(steps < 5_000, 'the traffic never ends');
 }
 
-const byId = (records) => [...records].sort((a, b) => a.id.localeCompare(b.id));
-
-async function check(devices, saved, crew) {
-  const { tasks, events } = await crew.dispatcher.pull();
-  const held = [
-    ...tasks.map(({ address }) => address),
-    ...events.flatMap(({ details }) => Object.values(details.values ?? {})),
-  ];
-  for (const [mark, device] of saved) {
-    const refused = device.engine.status.entries.filter(
-      ({ state, item }) => state === 'refused' && JSON.stringify(item).includes(mark),
-    );
-    assert.equal(
-      held.filter((value) => value === mark).length + refused.length,
-      1,
-      'a saved write must be held exactly once',
-    );
+/** Ends the faults. Nobody touches a device: its own schedule has to do the rest. */
+async function heal(world, apps) {
+  world.net.faultRate = 0;
+  PAGE.rows = FULL_PAGE;
+  for (const app of apps) {
+    Object.assign(app.device, { online: true }).disk.full = false;
+    app.life.writesLeft = Infinity;
   }
-  for (const { engine, records, person } of devices) {
-    const view = await person.pull();
-    assert.equal(engine.status.pending, 0, 'queues must be empty');
-    assert.deepEqual(byId(records.all('task')), byId(view.tasks), "a device must equal the server's view");
-    assert.deepEqual(byId(records.all('event')), byId(view.events), 'so must its history');
-    assert.ok(
-      records.all('user').every(({ orgId }) => orgId === crew.orgId),
-      "nobody may hold another organization's data",
-    );
+  for (const app of apps) if (app.life.dead) await boot(world, app);
+  await drain(world);
+  const head = async () =>
+    (await world.office.db.selectFrom('installation').select('seq').executeTakeFirst()).seq;
+  for (let round = 0, before; before !== (await head()); round++) {
+    assert.ok(round < 8, 'the devices never come to rest');
+    before = await head();
+    for (const { clock } of apps) clock.advance(15 * 60_000);
+    await drain(world);
   }
 }
 
-/** Runs real engines against the real backend under random faults, heals, and throws if anything was lost or doubled. */
-export async function simulate(seed) {
+/** Runs real engines against the real backend under random faults, heals, and throws if a promise was broken. */
+export async function simulate(office, seed, { sabotage = {}, trace = () => {} } = {}) {
   const random = dice(seed);
-  const server = await startStandIn();
-  const crew = await seedCrew(server);
-  const other = await crew.sysAdmin.create('organization', { name: 'Other' });
-  await crew.addUser('Olga Petrov', 'worker', { orgId: other.id });
-  const { id: defId } = await crew.admin.create('fieldDef', { label: 'Notes', type: 'text' });
-  const world = { healed: false, workers: [crew.worker.id, crew.worker2.id], defId };
-  const devices = [crew.worker, crew.worker2, crew.dispatcher, crew.admin].map((person) => ({
-    person,
-    disk: memoryStorage(),
-  }));
+  const notes = { writes: 0, saved: [], notSaved: [], crashes: [], arrivals: new Set(), objectVersions: [] };
+  const world = { office, random, sabotage, trace, crowded: random.chance(0.1), ...notes };
+  const net = (world.net = network(office, random, (request, send) => observe(world, request, send)));
+  net.trace = trace;
+  world.devices = devicesOf(office, net);
+  const apps = world.devices.flatMap((device) => device.apps);
+  await Promise.all([office.reset(world.crowded), photoBytes('')]);
 
-  async function boot(device) {
-    await device.engine?.stop();
-    const defaults = { adapter: badNetwork(dice(`${seed}/${random.pick([...Array(1000).keys()])}`), world) };
-    Object.assign(
-      device,
-      await openDevice(server, device.person, {
-        storage: mortal(device.disk),
-        clock: manualClock(),
-        defaults,
-      }),
-    );
-  }
-
-  const saved = new Map();
   try {
-    for (const device of devices) await boot(device);
+    for (const app of apps) await boot(world, app);
+    // Mostly the day starts in the yard, with a signal.
+    if (random.chance(0.8)) await drain(world);
+    PAGE.rows = random.pick([3, 8, FULL_PAGE, FULL_PAGE]);
+    net.faultRate = random.pick([0.05, 0.2, 0.4]);
     for (let step = 0; step < STEPS; step++) {
-      const device = random.pick(devices);
-      device.disk.full = random.chance(0.08);
-      if (random.chance(0.15)) device.storage.writesLeft = random.pick([0, 1, 2, 3, 4]);
-      if (random.chance(0.05)) device.clock.wall = random.pick([0, 4e12]);
-      if (random.chance(0.02)) await server.restart();
-      if (random.chance(0.6)) await device.engine.syncNow();
-      try {
-        const mark = await act(random, device, world);
-        if (mark) saved.set(mark, device);
-      } catch (error) {
-        if (!(error instanceof NotSaved || error instanceof Refusal)) throw error;
-      }
-      await device.engine.push();
-      if (device.storage.writesLeft <= 0) await boot(device);
+      const [name, app] = [random.weighted(WEIGHTS), random.pick(apps)];
+      if (name !== 'traffic' && name !== 'work') trace(`${app.device.name}: ${name}`);
+      await EVENTS[name][1](world, app);
+      await settle();
+      for (const each of apps) if (each.life.dead) await boot(world, each).then(settle);
     }
+    await heal(world, apps);
+    assert.deepEqual([...world.crashes, ...office.errors], [], 'something threw');
+    const views = await check(world);
 
-    world.healed = true;
-    for (const device of devices) {
-      device.disk.full = false;
-      await boot(device);
+    // What is stored must say the same as what was in memory.
+    for (const {
+      apps: [app],
+      person,
+    } of world.devices) {
+      app.device.online = false;
+      await boot(world, app).then(settle);
+      if (!app.device.browser) checkApp(app, views.get(person));
     }
-    // Sending, then delivery receipts, then the pull that shows those.
-    for (let round = 0; round < 3; round++) for (const { engine } of devices) await engine.syncNow();
-    await check(devices, saved, crew);
+    return world;
   } finally {
-    for (const { engine } of devices) await engine?.stop();
-    await server.close();
+    PAGE.rows = FULL_PAGE;
   }
 }

@@ -1,26 +1,80 @@
 import fs from 'node:fs';
-import { openDevice } from '../support/memoryDevice';
+import { addPhoto, photoBytes } from '../support/memoryDevice';
+import { deviceWithTask, reopen } from '../support/syncedDevice';
 import { testWorld } from '../support/testWorld';
 
 const world = testWorld({ onDisk: true });
 
-test('after a restore the device resets, keeps its lost work readable, and can send it again', async () => {
+/** Copies the stopped server's database. Resolves with the way to put that copy back. */
+async function backUp() {
   const { server } = world;
   const file = server.backend.settings.database.sqlite;
-  const task = await world.addTask();
   await server.restart(async () => fs.copyFileSync(file, `${file}.copy`));
+  return () => server.restart(async () => fs.copyFileSync(`${file}.copy`, file));
+}
 
-  const { engine, records, writes, refusals } = await openDevice(server, world.worker);
-  await engine.syncNow();
-  await writes.update('task', task, { status: 'accepted' });
-  await engine.syncNow();
-  await server.restart(async () => fs.copyFileSync(`${file}.copy`, file));
+test('after a restore the device resets, sends its photo again, and keeps its edits to send by hand', async () => {
+  const device = await deviceWithTask(world);
+  const restore = await backUp();
+  await device.move('accepted');
+  const photo = await addPhoto(device, device.task.id);
+  await device.engine.syncNow();
+  // However long ago the device believes that was.
+  device.clock.wall = 4e12;
+  await device.engine.syncNow();
+  await restore();
 
+  const { engine, shown, states, refusals } = await reopen(world, device);
   await engine.syncNow();
-  expect(records.get('task', task.id).status).toBe('new');
-  expect(engine.status.entries).toMatchObject([{ state: 'lost' }]);
-  await engine.retry(engine.status.entries[0].key);
+  expect([shown().status, states(), refusals]).toEqual(['new', ['lost', 'sent'], []]);
+  const [lost] = engine.status.entries;
+  expect(lost).toMatchObject({
+    problem: expect.stringContaining('restored'),
+    item: { payload: { changes: { status: 'accepted' } } },
+  });
+  await engine.retry(lost.key);
   expect(await engine.syncNow()).toBe(true);
-  expect((await world.dispatcher.pull()).tasks[0].status).toBe('accepted');
-  expect(refusals).toEqual([]);
+  const { tasks, media } = await world.dispatcher.pull();
+  expect([tasks[0].status, media.map(({ id }) => id)]).toEqual(['accepted', [photo]]);
+});
+
+test('work on a task newer than the backup stays readable, with its photo', async () => {
+  const restore = await backUp();
+  const device = await deviceWithTask(world, { status: 'inProgress' });
+  const photo = await addPhoto(device, device.task.id);
+  await device.move('done');
+  await device.engine.syncNow();
+  await restore();
+  await device.engine.syncNow();
+
+  const { engine, records, shown, files } = await reopen(world, device);
+  const subject = device.task.title;
+  expect(engine.status.entries).toMatchObject([
+    { state: 'lost', subject },
+    { state: 'refused', subject },
+  ]);
+  expect(shown()).toBeUndefined();
+  expect(files.get(records.get('media', photo).localUri)).toEqual(await photoBytes(photo));
+  await expect(engine.retry(engine.status.entries[0].key)).rejects.toThrow('is not on this device now');
+});
+
+test('a restore is noticed after the server has moved past the old cursor', async () => {
+  const restore = await backUp();
+  const { engine, records } = await deviceWithTask(world, { title: 'Undone' });
+  await restore();
+  for (let count = 0; count < 5; count++) await world.addTask({ title: 'Since' });
+  await engine.syncNow();
+  expect(records.all('task').map(({ title }) => title)).toEqual(Array(5).fill('Since'));
+});
+
+test('a plain restart resets nothing and calls nothing lost', async () => {
+  const { engine, move, states, shown } = await deviceWithTask(world);
+  await move('accepted');
+  await engine.syncNow();
+  const { cursor } = await world.worker.pull();
+  const held = shown();
+  await world.server.restart();
+  await engine.syncNow();
+  expect(shown()).toBe(held);
+  expect([states(), (await world.worker.pull(cursor)).reset]).toEqual([['sent'], false]);
 });

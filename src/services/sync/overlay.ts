@@ -48,6 +48,12 @@ export class Overlay {
     return this.entriesById.get(id) ?? [];
   }
 
+  /** A record that has left the device, with the edits that still wait for it. */
+  withUnsent(record: EntityRecord): EntityRecord {
+    const waiting = this.entriesFor(record.id).filter(isWaiting);
+    return waiting.reduce((held, entry) => withEdit(held, entry, this.user()) ?? held, record);
+  }
+
   /** Lets go of the confirmed entries that the cache has caught up with. */
   settle(): void {
     const before = this.settled;

@@ -18,6 +18,7 @@ import {
   type DraftInput,
   type DraftOf,
   type Entity,
+  type EntityRecord,
   type LayerObject,
   type RecordOf,
   type Task,
@@ -60,7 +61,8 @@ export class Writes {
   /** `seen` is the record as the person saw it: what others changed since then can conflict. */
   update<E extends Entity>(entity: E, seen: RecordOf[E], input: ChangesInput[E]): Promise<void> {
     return this.inTurn(async () => {
-      const current = this.records.get(entity, seen.id) ?? seen;
+      const current =
+        this.records.get(entity, seen.id) ?? this.context.overlay.withUnsent(seen as EntityRecord);
       let changes: object = effectiveChanges(current, parseOrRefuse(CHANGE_SCHEMAS[entity], input) as object);
       if (editsOf(changes).length === 0) return;
       if (entity === 'task') changes = this.checkedTaskChanges(seen as Task, current as Task, changes);
