@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { statusColors } from '../src/theme/palette';
 import { SITE } from '../tests/support/crew';
 import { addValves, near, pointAt, positionOf } from '../tests/support/mapData';
-import { ON_SITE, button, expect, expectAccessible, openTab, shown, test } from './support/fixtures';
+import { DESK, ON_SITE, button, expect, expectAccessible, openTab, shown, test } from './support/fixtures';
 import { drawn, drawnIds, expectCentred, mapCard, tapMap } from './support/map';
 
 test('acceptance check 5: a photo that is not sent yet has a pin, which opens it', async ({ open, crew }) => {
@@ -97,4 +97,18 @@ test('a tap reaches every pin, point, line and area beneath it, likeliest first'
   await button(page, 'Open task').click();
   await expect(button(page, 'Accept')).toBeVisible();
   await expect(shown(page, 'Flush again')).toBeVisible();
+});
+
+test("the Dispatcher board shows a worker's last position with its age", async ({ open, crew }) => {
+  const { worker } = crew;
+  await worker.update('user', worker.user, { trackingEnabled: true });
+  await crew.addTask({ status: 'inProgress', location: near(100) });
+  const at = new Date(Date.now() - 10 * 60_000).toISOString();
+  await worker.http.post('/pings', { userId: worker.id, ...SITE, at });
+  const page = await open(crew.dispatcher, DESK);
+  await expectCentred(page, near(100));
+  await expect.poll(() => drawnIds(page)).toContain(worker.id);
+  await tapMap(page, SITE);
+  await expect(mapCard(page)).toContainText(/Wes Turner.*Seen 1\d min/);
+  await expectAccessible(page);
 });

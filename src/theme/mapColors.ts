@@ -6,7 +6,7 @@ export const layerColors = ['#00838F', '#D6249F', '#8A8400', '#546E7A', '#7986CB
 export const markColors = {
   media: colors.amber,
   worker: colors.primaryDark,
-  me: colors.text,
+  me: '#2196F3',
   chosen: colors.text,
   place: colors.primary,
 } as const;

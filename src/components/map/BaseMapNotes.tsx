@@ -32,7 +32,7 @@ export function BaseMapNotes({ fromMapbox, failed }: Props) {
       </Touchable>
       <View style={styles.credits}>
         {MAPBOX_CREDITS.map(({ text, url }) => (
-          <Touchable key={url} role="link" style={styles.link} onPress={() => Linking.openURL(url)}>
+          <Touchable key={url} role="link" hitSlop={{ top: space.lg }} onPress={() => Linking.openURL(url)}>
             <Text variant="caption" maxFontSizeMultiplier={1} style={styles.words}>
               {text}
             </Text>
@@ -50,14 +50,21 @@ const styles = StyleSheet.create({
     right: space.xs,
     bottom: space.xs,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
   passive: { pointerEvents: 'none' },
-  credits: { flexDirection: 'row', pointerEvents: 'box-none' },
-  link: { minHeight: sizes.touch - space.xs, justifyContent: 'flex-end' },
+  credits: {
+    flex: 1,
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'flex-end',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  link: { minHeight: sizes.touch, justifyContent: 'flex-end' },
   logo: { width: 88, height: 23 },
   words: { padding: space.xs / 2, borderRadius: radius.sm, backgroundColor: colors.mapLand },
 });

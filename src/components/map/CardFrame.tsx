@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     padding: space.sm,
     paddingLeft: space.md,
+    paddingTop: space.sm + space.xs,
     paddingBottom: space.xs,
   },
   words: { flex: 1 },

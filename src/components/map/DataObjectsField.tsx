@@ -6,8 +6,9 @@ import { useObjectName } from '../../hooks/useObjectName';
 import { useEngine, useRecord } from '../../hooks/workspace';
 import { objectDetails } from '../../services/map/objectDetails';
 import { space } from '../../theme';
-import { Button, IconButton, Labeled, MenuRow, Text, type FieldProps } from '../ui';
+import { Button, IconButton, Labeled, Text, type FieldProps } from '../ui';
 import { ObjectPicker } from './ObjectPicker';
+import { ObjectRow } from './ObjectRow';
 
 interface Props extends FieldProps {
   dataTableId: string;
@@ -23,7 +24,7 @@ export function DataObjectsField({ dataTableId, value, onChange, ...field }: Pro
   return (
     <Labeled {...field}>
       {value.map((id) => (
-        <ObjectRow
+        <ChosenObject
           key={id}
           objectId={id}
           columns={table?.columns ?? []}
@@ -34,6 +35,7 @@ export function DataObjectsField({ dataTableId, value, onChange, ...field }: Pro
         value.length === 0 && <Text tone="muted">No objects</Text>
       ) : (
         <Button
+          compact
           label="Add object"
           aria-label={`Add object to ${field.label}`}
           icon="plus"
@@ -54,7 +56,7 @@ export function DataObjectsField({ dataTableId, value, onChange, ...field }: Pro
   );
 }
 
-function ObjectRow({
+function ChosenObject({
   objectId,
   columns,
   onRemove,
@@ -74,10 +76,9 @@ function ObjectRow({
         {!exists ? (
           <Text tone="muted">{name}</Text>
         ) : (
-          <MenuRow
-            icon="map-marker-outline"
-            title={name}
-            subtitle={details.join(' · ')}
+          <ObjectRow
+            name={name}
+            details={details}
             onPress={() => navigation.navigate('ObjectEditor', { objectId })}
           />
         )}
@@ -88,6 +89,6 @@ function ObjectRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginBottom: space.xs },
   main: { flex: 1 },
 });

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     top: '54%',
     left: space.md,
     right: space.md,
-    bottom: space.xl,
+    bottom: sizes.touch + space.xs,
     maxWidth: sizes.dialog,
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',

@@ -5,9 +5,10 @@ import { objectName, type Layer, type LayerObject } from '../../../domain';
 import { useObjectSearch } from '../../hooks/useObjectSearch';
 import { useEngine, useRecord } from '../../hooks/workspace';
 import { objectDetails } from '../../services/map/objectDetails';
-import { colors, sizes, space } from '../../theme';
+import { space } from '../../theme';
 import { formatAmount } from '../../utils/format';
-import { EmptyState, Loading, SearchBox, Sheet, Text, Touchable } from '../ui';
+import { EmptyState, Loading, SearchBox, Sheet, Text } from '../ui';
+import { ObjectRow } from './ObjectRow';
 
 interface Props {
   title: string;
@@ -61,6 +62,7 @@ export function ObjectPicker({ title, layers, onPick, onClose }: Props) {
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
         ListEmptyComponent={nothing}
         renderItem={({ item }) => <ResultRow object={item} onPress={() => pick(item)} />}
       />
@@ -73,25 +75,15 @@ function ResultRow({ object, onPress }: { object: LayerObject; onPress: () => vo
   const layer = useRecord('layer', object.layerId);
   const details = objectDetails(object, layer?.schema ?? [], records);
   return (
-    <Touchable style={styles.row} onPress={onPress}>
-      <Text variant="input" numberOfLines={2}>
-        {objectName(object, layer)}
-      </Text>
-      <Text variant="caption" tone="muted" numberOfLines={2}>
-        {[layer?.name, ...details].join(' · ')}
-      </Text>
-    </Touchable>
+    <ObjectRow
+      name={objectName(object, layer)}
+      details={layer ? [layer.name, ...details] : details}
+      onPress={onPress}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: space.md, marginBottom: space.sm },
-  row: {
-    minHeight: sizes.control,
-    justifyContent: 'center',
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.border,
-  },
+  list: { paddingHorizontal: space.md },
 });

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isActive, type LatLng } from '../../../domain';
+import type { LatLng } from '../../../domain';
 import { useLayerSources, useMapLayers } from '../../hooks/useLayerObjects';
 import { useEngine, useList } from '../../hooks/workspace';
 import { findPosition } from '../../services/map/ownPosition';
@@ -27,9 +27,7 @@ export function PlacePicker({ title, start, onPick, onClose }: Props) {
   const [place, setPlace] = useState(start);
   const [lost, setLost] = useState(false);
   const [view, setView] = useState(() =>
-    start
-      ? viewOf(start)
-      : (viewOfObjects(records.all('object'), layers) ?? viewOfWork(tasks.filter(isActive), [])),
+    start ? viewOf(start) : (viewOfObjects(records.all('object'), layers) ?? viewOfWork(tasks, [])),
   );
   const objectSources = useLayerSources(layers);
   const pin = useMemo(

@@ -65,13 +65,13 @@ function pointLayersOf(source: MapSource): CircleLayerSpecification[] {
 
 /** The style layers of a source, from the bottom up. None has text, which would need fonts from a server. */
 export function styleLayersOf(source: MapSource): StyleLayer[] {
-  const { id, color, shape, kind } = source;
+  const { id, color, shape, kind, look } = source;
   const fill: StyleLayer = {
     id: `${id}-fill`,
     source: id,
     type: 'fill',
     filter: only('Polygon'),
-    paint: { 'fill-color': color, 'fill-opacity': 0.15 },
+    paint: { 'fill-color': color, 'fill-opacity': look === 'ring' ? 0 : 0.15 },
   };
   const line: StyleLayer = {
     id: `${id}-line`,
