@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../hooks/useNow';
 import { useEngine, useSyncStatus } from '../../hooks/workspace';
 import { messageOf } from '../../services/api';
 import { entryKind, entryValues } from '../../services/entryText';
 import { isNotice, isOnlyHere, isWaiting, type Entry } from '../../services/sync';
 import { colors, space } from '../../theme';
-import { formatDateTime, formatTime } from '../../utils/dates';
+import { formatDateTime, formatDuration } from '../../utils/dates';
 import { formatCount } from '../../utils/format';
 import { Badge, Button, Card, InfoRow, ProgressBar, Text, confirm, toast } from '../ui';
 
@@ -18,6 +19,11 @@ const STATES = {
 const MOST_VALUES = 100;
 
 const showFailure = (error: unknown) => toast({ kind: 'error', title: messageOf(error) });
+
+function NextTry({ at }: { at: number }) {
+  const wait = at - useNow(1_000);
+  return <Text tone="muted">{wait < 1_000 ? 'Next try now' : `Next try in ${formatDuration(wait)}`}</Text>;
+}
 
 /** One outbox item: what it holds, where it stands, and what can be done about it. */
 export function EntryCard({ entry }: { entry: Entry }) {
@@ -71,7 +77,7 @@ export function EntryCard({ entry }: { entry: Entry }) {
         </View>
       )}
       {entry.problem ? <Text tone={isWaiting(entry) ? 'muted' : 'default'}>{entry.problem}</Text> : null}
-      {retryAt !== null && <Text tone="muted">{`Next try at ${formatTime(retryAt)}`}</Text>}
+      {retryAt !== null && <NextTry at={retryAt} />}
       {isNotice(entry) && (
         <View style={styles.row}>
           <Button grow compact variant="secondary" label="Dismiss" onPress={dismiss} />

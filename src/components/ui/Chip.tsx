@@ -14,11 +14,22 @@ interface ChipProps {
   role?: 'button' | 'checkbox' | 'radio';
   icon?: IconName;
   count?: number;
+  invalid?: boolean;
   disabled?: boolean;
   testID?: string;
 }
 
-export function Chip({ label, onPress, selected, icon, count, disabled, testID, ...rest }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  selected,
+  icon,
+  count,
+  invalid,
+  disabled,
+  testID,
+  ...rest
+}: ChipProps) {
   const role = rest.role ?? (selected === undefined ? 'button' : 'checkbox');
   const ink = selected ? colors.textInverse : colors.text;
   return (
@@ -31,7 +42,7 @@ export function Chip({ label, onPress, selected, icon, count, disabled, testID, 
       testID={testID}
       style={[styles.target, disabled && styles.disabled]}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View style={[styles.chip, selected && styles.selected, invalid && styles.invalid]}>
         {icon && <Icon name={icon} size={18} color={ink} />}
         <Text variant="label" color={ink} style={styles.label}>
           {label}
@@ -93,6 +104,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+  invalid: { borderColor: colors.error },
   disabled: { opacity: 0.6 },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', columnGap: space.sm },

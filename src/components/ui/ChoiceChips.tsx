@@ -44,6 +44,7 @@ export function ChoiceChips<T extends string>(props: Props<T>) {
             label={label}
             icon={isChosen(value) ? 'check' : undefined}
             selected={isChosen(value)}
+            invalid={!!props.error}
             disabled={props.disabled}
             onPress={() => choose(value)}
           />

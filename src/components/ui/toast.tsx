@@ -2,12 +2,12 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { colors, shadows, sizes, space } from '../../theme';
+import { colors, radius, shadows, sizes, space, tint } from '../../theme';
 import { NOTICE_ICONS, type NoticeKind } from './Callout';
-import { Card } from './Card';
 import { dismissQuestion } from './confirm';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface Notice {
   kind?: NoticeKind;
@@ -59,27 +59,29 @@ function NoticeCard({ props, isVisible, hide }: ToastConfigParams<Notice>) {
   const { kind = 'info', title, detail, onPress } = props;
   return (
     <View role="alert" style={styles.frame} testID="toast">
-      <Card
-        stripe={colors[kind]}
-        style={shadows.floating}
-        contentStyle={styles.row}
+      <Touchable
+        style={styles.panel}
         onPress={() => {
           hide();
           showNext();
           onPress?.();
         }}
       >
-        <Icon name={NOTICE_ICONS[kind]} size={24} color={colors[kind]} />
+        <View style={[styles.disc, { backgroundColor: tint(colors[kind]) }]}>
+          <Icon name={NOTICE_ICONS[kind]} color={colors[kind]} />
+        </View>
         <View style={styles.words}>
-          <Text variant="label">{title}</Text>
+          <Text variant="label" tone="inverse" numberOfLines={3}>
+            {title}
+          </Text>
           {detail ? (
-            <Text tone="muted" numberOfLines={4}>
+            <Text color={colors.border} numberOfLines={4}>
               {detail}
             </Text>
           ) : null}
         </View>
-        {onPress && <Icon name="chevron-right" />}
-      </Card>
+        {onPress && <Icon name="chevron-right" size={24} color={colors.textInverse} />}
+      </Touchable>
     </View>
   );
 }
@@ -103,6 +105,16 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   frame: { width: '92%', maxWidth: sizes.dialog },
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.sm + space.xs },
+  // Dark, since it lies over white cards.
+  panel: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm + space.xs,
+    padding: space.sm + space.xs,
+    borderRadius: radius.lg,
+    backgroundColor: colors.text,
+    ...shadows.floating,
+  },
+  disc: { padding: space.xs + 2, borderRadius: radius.pill },
   words: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { Keyboard, type ScrollView, type View } from 'react-native';
+import { space } from '../../theme';
 
 /** Gives the ref by which a part is scrolled to. */
 export type MarkPart = (key: string) => (view: View | null) => void;
@@ -18,7 +19,11 @@ export function useReveal() {
     // once the messages that came with it have taken their room.
     requestAnimationFrame(() => {
       if (content.current)
-        parts.get(key)?.measureLayout(content.current, (_x, y) => page.current?.scrollTo({ y }));
+        parts
+          .get(key)
+          ?.measureLayout(content.current, (_x, y) =>
+            page.current?.scrollTo({ y: Math.max(0, y - space.xl) }),
+          );
     });
   }
   return { page, content, mark, reveal };
