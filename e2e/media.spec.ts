@@ -172,3 +172,22 @@ test('field case 5: offline, the office is told why a photo does not show, and i
   await office.context().setOffline(false);
   await expect(office.getByRole('img', { name: /^Photo taken/ })).toHaveJSProperty('naturalWidth', 640);
 });
+
+test('a long series loads only its newest thumbnails, and the viewer only its neighbours', async ({
+  open,
+  crew,
+  server,
+}) => {
+  const task = await crew.addTask();
+  const file = await samplePhoto();
+  for (let count = 0; count < 30; count++) await upload(crew.worker, task, {}, { file });
+  const fetched = (pattern) => new Set(server.requests.filter((request) => pattern.test(request))).size;
+  const office = await open(crew.dispatcher, DESK);
+  await openTask(office);
+  await expect(tiles(office, 'Photo').locator('img')).toHaveCount(12);
+  expect(fetched(/thumbnail$/)).toBe(12);
+  await button(office, 'Show earlier (18)').click();
+  await tiles(office, 'Photo').nth(15).click();
+  await expect(office.getByRole('img', { name: /^Photo taken/ })).toBeInViewport();
+  await expect.poll(() => fetched(/^GET \/media\/[^/]+$/)).toBe(3);
+});

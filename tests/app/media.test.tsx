@@ -37,7 +37,7 @@ test('acceptance checks 4 and 5: a geotagged photo opens offline, and arrives wi
   await addPhoto();
   await press(/^Photo.*±8.m, 12.m from site, Waiting to send/);
   await screen.findByText('Photo 1 of 1');
-  await waitFor(() => expect(shownImage().alt).toMatch(/^Photo taken/));
+  await waitFor(() => expect(shownImage().accessibilityLabel).toMatch(/^Photo taken/));
   expect(files.has(shownImage().source.uri)).toBe(true);
   await press('Show on map');
   await screen.findByRole('button', { name: 'Open photo' });

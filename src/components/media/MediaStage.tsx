@@ -55,7 +55,9 @@ export function MediaStage({ media, size, current, onZoomed }: Props) {
             icon={offline ? 'cloud-off-outline' : 'image-broken-variant'}
             title={offline ? 'Not available offline' : `This ${media.type} could not be shown`}
             hint={
-              offline ? 'It will load when the connection returns.' : 'Check your connection and try again.'
+              offline
+                ? 'It will load when the connection returns.'
+                : 'The connection may be weak, or this device may not know its format.'
             }
             action={{ label: 'Try again', onPress: retry }}
           />
@@ -68,7 +70,9 @@ export function MediaStage({ media, size, current, onZoomed }: Props) {
   const picture = source && (
     <Image
       source={source}
-      alt={`${nounOf(media)} taken ${whenOf(media)}`}
+      draggable={false}
+      // The web build drops `alt`.
+      accessibilityLabel={`${nounOf(media)} taken ${whenOf(media)}`}
       contentFit="contain"
       cachePolicy="memory-disk"
       allowDownscaling={false}

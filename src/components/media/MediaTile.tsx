@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { canDispatch, type LatLng, type Media } from '../../../domain';
 import { useMe, useSyncStatus } from '../../hooks/workspace';
 import { describePlace } from '../../services/media/geotag';
-import { colors, radius, sizes, space } from '../../theme';
+import { colors, radius, space } from '../../theme';
 import { Icon, ProgressBar, Text, Touchable } from '../ui';
 import { Thumbnail } from './Thumbnail';
 import { UPLOAD_STATES, nounOf, whenOf } from './words';
@@ -11,9 +11,10 @@ import { UPLOAD_STATES, nounOf, whenOf } from './words';
 interface Props {
   media: Media;
   site: LatLng | null;
+  size: number;
 }
 
-export function MediaTile({ media, site }: Props) {
+export function MediaTile({ media, site, size }: Props) {
   const navigation = useNavigation();
   const me = useMe();
   const progress = useSyncStatus(({ sending }) => (sending?.key === media.id ? sending.progress : null));
@@ -29,10 +30,10 @@ export function MediaTile({ media, site }: Props) {
         .filter(Boolean)
         .join(', ')}
       onPress={() => navigation.navigate('MediaViewer', { taskId: media.taskId, mediaId: media.id })}
-      style={styles.tile}
+      style={{ width: size }}
     >
       <View style={styles.picture}>
-        <Thumbnail media={media} />
+        <Thumbnail media={media} size={size} />
         {mark && (
           <View style={[styles.mark, { backgroundColor: mark.color }]}>
             <Icon name={mark.icon} size={14} color={colors.textInverse} />
@@ -68,7 +69,6 @@ export function MediaTile({ media, site }: Props) {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: sizes.thumbnail },
   picture: { marginBottom: space.xs },
   mark: {
     position: 'absolute',

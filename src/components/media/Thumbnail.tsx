@@ -5,6 +5,9 @@ import { useMediaSource } from '../../hooks/useMedia';
 import { colors, radius, sizes, space } from '../../theme';
 import { Icon, Text } from '../ui';
 
+/** A smaller thumbnail has room only for an icon. */
+const LABELLED_FROM = 80;
+
 interface Props {
   media: Media;
   size?: number;
@@ -18,7 +21,7 @@ export function Thumbnail({ media, size = sizes.thumbnail }: Props) {
       {offline ? (
         <>
           <Icon name="cloud-off-outline" size={24} />
-          {size >= sizes.thumbnail && (
+          {size >= LABELLED_FROM && (
             <Text variant="caption" tone="muted" center maxFontSizeMultiplier={1.3}>
               Not available offline
             </Text>
@@ -36,7 +39,7 @@ export function Thumbnail({ media, size = sizes.thumbnail }: Props) {
       {source && (
         <Image
           source={source}
-          alt=""
+          accessibilityLabel=""
           contentFit="cover"
           cachePolicy="memory-disk"
           onError={fail}

@@ -79,6 +79,6 @@ export function Zoomable({ size, active, onZoomed, children }: Props) {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
-  picture: { flex: 1, pointerEvents: 'none' },
+  picture: { flex: 1 },
   button: { position: 'absolute', right: space.md, bottom: space.md },
 });

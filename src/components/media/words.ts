@@ -11,8 +11,8 @@ export const UPLOAD_STATES = {
 
 export const nounOf = ({ type }: Pick<Media, 'type'>): string => (type === 'photo' ? 'Photo' : 'Video');
 
-/** The time, with its day unless that is today. */
-export const whenOf = ({ takenAt }: Media): string =>
-  toDayString(takenAt) === toDayString()
-    ? formatTime(takenAt)
-    : `${formatShortDay(takenAt)}, ${formatTime(takenAt)}`;
+/** The time, with its day unless that is today. A narrow tile breaks it after the day. */
+export function whenOf({ takenAt }: Media): string {
+  const time = formatTime(takenAt).replace(/\s/g, '\u00A0');
+  return toDayString(takenAt) === toDayString() ? time : `${formatShortDay(takenAt)}, ${time}`;
+}
