@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Media } from '../../../domain';
 import { useMediaSource } from '../../hooks/useMedia';
+import { cachePolicyOf } from '../../services/media/source';
 import { colors } from '../../theme';
 import { EmptyState } from '../ui';
 import { Zoomable } from './Zoomable';
@@ -74,7 +75,7 @@ export function MediaStage({ media, size, current, onZoomed }: Props) {
       // The web build drops `alt`.
       accessibilityLabel={`${nounOf(media)} taken ${whenOf(media)}`}
       contentFit="contain"
-      cachePolicy="memory-disk"
+      cachePolicy={cachePolicyOf(source)}
       allowDownscaling={false}
       onLoad={() => setLoaded(true)}
       onError={fail}

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import type { Media } from '../../../domain';
 import { useMediaSource } from '../../hooks/useMedia';
+import { cachePolicyOf } from '../../services/media/source';
 import { colors, radius, sizes, space } from '../../theme';
 import { Icon, Text } from '../ui';
 
@@ -41,7 +42,7 @@ export function Thumbnail({ media, size = sizes.thumbnail }: Props) {
           source={source}
           accessibilityLabel=""
           contentFit="cover"
-          cachePolicy="memory-disk"
+          cachePolicy={cachePolicyOf(source)}
           onError={fail}
           style={StyleSheet.absoluteFill}
         />

@@ -9,6 +9,9 @@ export interface MediaSource {
   headers?: Record<string, string>;
 }
 
+/** A download is cached, to show again offline. This device's own file needs no second copy. */
+export const cachePolicyOf = ({ headers }: MediaSource) => (headers ? 'memory-disk' : 'memory');
+
 const grantSchema = z.object({ url: z.string() });
 
 /** Where to load an item from: this device's copy if there is one, so that it works offline. */
