@@ -1,26 +1,136 @@
-import { button, expect, shown, test } from './support/fixtures';
+import { MESSAGES } from '../domain';
+import { accountsOf } from '../tests/support/accounts';
+import { DESK, button, expect, expectAccessible, openTab, shown, signIn, test } from './support/fixtures';
+import { storedIn } from './support/storage';
 
-const linkFor = async ({ admin }, { id }) =>
-  `/link#${(await admin.http.post(`/users/${id}/link`)).data.code}`;
+const accounts = (server, crew) => accountsOf({ server, ...crew });
+const home = (page) => page.getByRole('tab', { name: 'Tasks' });
 
 test('acceptance check 1: a blocked user opens their link and gets only the message', async ({
   open,
   crew,
   server,
 }) => {
-  const link = await linkFor(crew, crew.worker);
-  await crew.admin.update('user', crew.worker.user, { blocked: true });
+  const { linkFor, setBlocked } = accounts(server, crew);
+  const { url } = await linkFor(crew.worker);
+  await setBlocked(crew.worker);
   const page = await open(null);
-  await page.goto(link);
-  await expect(shown(page, 'Your account is blocked. Contact your administrator.')).toBeVisible();
+  await page.goto(url);
+  await expect(shown(page, MESSAGES.blocked)).toBeVisible();
+  expect(page.url()).toBe(`${server.url}/`);
   expect(server.requests).not.toContain('GET /sync');
+  expect(await storedIn(page)).toEqual([]);
+  await expectAccessible(page);
 });
 
-test('a personal link leaves the address bar, and signs in with one tap', async ({ open, crew }) => {
-  const page = await open(null);
-  await page.goto(await linkFor(crew, crew.worker));
-  await expect(button(page, 'Continue here')).toBeVisible();
-  expect(page.url()).not.toContain('#');
+test('a link’s page spends nothing until a tap, and its code reaches no address', async ({
+  open,
+  crew,
+  server,
+}) => {
+  const { url, code } = await accounts(server, crew).linkFor(crew.worker);
+  const [scanner, page] = [await open(null), await open(null)];
+  for (const visitor of [scanner, page]) {
+    await visitor.goto(url);
+    await expect(shown(visitor, 'Wes Turner')).toBeVisible();
+    expect(visitor.url()).toBe(`${server.url}/`);
+  }
+  await expectAccessible(page);
+
+  await page.context().setOffline(true);
   await button(page, 'Continue here').click();
-  await expect(shown(page, 'No tasks assigned.')).toBeVisible();
+  await expect(shown(page, 'No connection to the server.')).toBeVisible();
+  await page.context().setOffline(false);
+  await button(page, 'Try the link again').click();
+  await expect(shown(page, MESSAGES.noTasks)).toBeVisible();
+  await page.goto(url);
+  await expect(shown(page, MESSAGES.noTasks)).toBeVisible();
+
+  await button(scanner, 'Continue here').click();
+  await expect(shown(scanner, /already used/)).toBeVisible();
+  expect([...server.requests, ...server.logLines].join()).not.toContain(code);
+});
+
+test('"Open in the app" hands over the code unspent, and offers it for pasting', async ({
+  open,
+  crew,
+  server,
+}) => {
+  const { linkFor, redeem } = accounts(server, crew);
+  const { url, code } = await linkFor(crew.worker);
+  const page = await open(null);
+  await page.goto(url);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.enable');
+  const asked = new Promise((resolve) => session.once('Page.frameRequestedNavigation', resolve));
+  await button(page, 'Open in the app').click({ noWaitAfter: true });
+  expect((await asked).url).toBe(`fieldsurvey://link?code=${code}`);
+  await expect(shown(page, code)).toBeVisible();
+  expect((await redeem(code)).status).toBe(200);
+});
+
+test('every tab follows a sign-out and the next sign-in, and none writes after the wipe', async ({
+  open,
+  crew,
+}) => {
+  await crew.addTask();
+  const first = await open(crew.worker);
+  const second = await first.context().newPage();
+  await second.goto('/settings/profile');
+  await expect(shown(second, 'wes@example.org')).toBeVisible();
+  await openTab(first, 'Settings');
+  expect(await storedIn(first)).not.toEqual([]);
+
+  await button(first, 'Sign out').click();
+  await button(first, 'Yes, sign out').click();
+  for (const page of [first, second]) await expect(button(page, 'Sign in')).toBeVisible();
+  expect(await storedIn(second)).toEqual([]);
+
+  await signIn(second, crew.worker2.user.email);
+  for (const page of [first, second]) await expect(shown(page, MESSAGES.noTasks)).toBeVisible();
+});
+
+test('a block wipes the browser and tells every tab', async ({ open, crew, server }) => {
+  await crew.addTask();
+  const first = await open(crew.worker);
+  await expect(shown(first, 'Inspect hydrant')).toBeVisible();
+  const second = await first.context().newPage();
+  await accounts(server, crew).setBlocked(crew.worker);
+  await second.goto('/');
+  for (const page of [first, second]) await expect(shown(page, MESSAGES.blocked)).toBeVisible();
+  await expect.poll(() => storedIn(first)).toEqual([]);
+});
+
+test('field case 17: a colleague’s link in a new tab asks before unsent work goes', async ({
+  open,
+  crew,
+  server,
+}) => {
+  await crew.addTask();
+  const first = await open(crew.worker);
+  server.fail('refusing', { status: 503, path: '/outbox' });
+  await shown(first, 'Inspect hydrant').click();
+  await button(first, 'Accept').click();
+  await expect(button(first, 'Start')).toBeVisible();
+
+  const second = await first.context().newPage();
+  await second.goto((await accounts(server, crew).linkFor(crew.worker2)).url);
+  await button(second, 'Continue here').click();
+  await expect(shown(second, /^1 unsent item will be erased/)).toBeVisible();
+  await expectAccessible(second);
+  await button(second, 'Erase and sign out').click();
+  for (const page of [first, second]) await expect(shown(page, MESSAGES.noTasks)).toBeVisible();
+  expect(JSON.stringify(await storedIn(first))).not.toMatch(/Inspect hydrant|outbox/);
+});
+
+test('no access locks the page until it returns', async ({ open, crew, server }) => {
+  const { setAccess } = accounts(server, crew);
+  const page = await open(crew.dispatcher, DESK);
+  await setAccess(false);
+  await page.reload();
+  await expect(shown(page, MESSAGES.noAccess)).toBeVisible();
+  await expectAccessible(page);
+  await setAccess(true);
+  await page.reload();
+  await expect(home(page)).toBeVisible();
 });

@@ -80,7 +80,7 @@ test('a block during an upload leaves no file', async () => {
   expect((await world.dispatcher.pull()).media).toEqual([]);
 });
 
-test.skip('a block while the camera is open leaves no photo', async () => {
+test('a block while the camera is open leaves no photo', async () => {
   await openTaskInProgress();
   let closeCamera;
   Picker.launchCameraAsync.mockImplementationOnce(() => new Promise((resolve) => (closeCamera = resolve)));
@@ -154,6 +154,17 @@ describe('field case 17: on a shared phone', () => {
     await press('Sign out');
     await press('Erase and sign out');
     await expectWiped('Welcome');
+  });
+
+  test('a block that arrives during the question takes the question away', async () => {
+    await withUnsentWork(world);
+    await openTab('Settings');
+    await press('Sign out');
+    await screen.findByText(/^2 unsent items will be erased/);
+    await setBlocked(world.worker);
+    await setAirplaneMode(false);
+    await expectWiped(MESSAGES.blocked);
+    expect(screen.queryByRole('button', { name: 'Stay' })).toBeNull();
   });
 
   test('signing out first sends what it can, and ends the token', async () => {

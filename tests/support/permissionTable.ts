@@ -16,6 +16,8 @@ export const OPEN_ROUTES = [
   'GET /map/style.json',
   'GET /.well-known/apple-app-site-association',
   'GET /.well-known/assetlinks.json',
+  'GET /sw.js',
+  'GET /{*file}',
   'GET /{*page}',
 ];
 

@@ -1,80 +1,100 @@
 import { ROLES, ROLE_LABELS, canGrantRole, canManageUser, emailKey, type User } from '../../../domain';
 import { UserAccess } from '../../components/access/UserAccess';
 import { optionsOf } from '../../components/admin/fieldTypes';
-import { RecordForm } from '../../components/admin/RecordForm';
+import { NameField } from '../../components/admin/NameField';
+import { RecordForm, type Form } from '../../components/admin/RecordForm';
 import { RecordList } from '../../components/admin/RecordList';
-import { Callout, ChoiceChips, TextField } from '../../components/ui';
-import { useMe, useRecords } from '../../hooks/workspace';
+import { Avatar, Badge, Callout, ChoiceChips, TextField } from '../../components/ui';
+import { wipeWarning } from '../../hooks/useUserAccess';
+import { useApi, useMe } from '../../hooks/workspace';
+import type { Records } from '../../services/sync';
+import { colors, roleColors } from '../../theme';
 
-const BLANK: Pick<User, 'name' | 'email' | 'role'> = { name: '', email: '', role: 'worker' };
+type Values = Pick<User, 'name' | 'email' | 'role'>;
+const BLANK: Values = { name: '', email: '', role: 'worker' };
+
+const ROLE_HINTS: Record<User['role'], string> = {
+  worker: 'Sees and does their own tasks.',
+  dispatcher: 'Creates, assigns and follows the organization’s tasks.',
+  orgAdmin: 'Dispatches, and manages this organization’s users and setup.',
+  admin: 'Has the same rights as an Organization Administrator.',
+  sysAdmin: 'Manages every organization and its access.',
+};
 
 export function Users() {
   return (
     <RecordList
       entity="user"
-      describe={({ role, email, blocked }) =>
-        [blocked && 'Blocked', role && ROLE_LABELS[role], email].filter(Boolean).join(' · ')
-      }
+      describe={({ role = 'worker', email = '' }) => `${ROLE_LABELS[role]} · ${email}`}
+      leading={({ name, role = 'worker', blocked }) => (
+        <Avatar name={name} color={blocked ? colors.textMuted : roleColors[role]} />
+      )}
+      trailing={({ blocked }) => blocked && <Badge label="Blocked" color={colors.error} />}
     />
+  );
+}
+
+function checkEmail({ email }: Values, id: string, records: Records) {
+  const taken = records
+    .all('user')
+    .some(
+      (other) =>
+        other.id !== id && !other.deleted && other.email && emailKey(other.email) === emailKey(email),
+    );
+  return taken ? { email: 'Another user has this email.' } : {};
+}
+
+function UserFields({ form }: { form: Form<'user', Values> }) {
+  const me = useMe();
+  const { values, set, problems, record } = form;
+  if (record && !canManageUser(me, record))
+    return <Callout title={record.name} message="Only a System Administrator can change this user." />;
+  const own = record?.id === me.id;
+  const roles = ROLES.filter((role) => (own ? role === me.role : canGrantRole(me, role)));
+  return (
+    <>
+      <NameField form={form} autoCapitalize="words" />
+      <TextField
+        label="Email"
+        required
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={values.email}
+        error={problems.email}
+        onChangeText={(email) => set({ email })}
+      />
+      <ChoiceChips
+        label="Role"
+        hint={own ? 'Only another administrator can change your role.' : ROLE_HINTS[values.role]}
+        options={optionsOf(roles, ROLE_LABELS)}
+        value={values.role}
+        onChange={(role: User['role']) => set({ role })}
+      />
+      {record ? (
+        <UserAccess user={record} />
+      ) : (
+        <Callout message="Once you save, you can create their personal link." />
+      )}
+    </>
   );
 }
 
 export function UserForm() {
   const me = useMe();
-  const people = useRecords((records) => records.all('user'));
-  const holderOf = (email: string, id: string) =>
-    people.find(
-      (other) =>
-        other.id !== id && !other.deleted && other.email && emailKey(other.email) === emailKey(email),
-    );
+  const api = useApi();
   return (
     <RecordForm
       entity="user"
       blank={BLANK}
-      check={({ email }, id) => (holderOf(email, id) ? { email: 'Another user has this email.' } : {})}
+      stayAfterCreate
+      check={checkEmail}
       canDelete={(user) => user.id !== me.id && canManageUser(me, user)}
-      deleteWarning="They are signed out, and work that they have not sent is lost. Their name stays in history. Reassign their open tasks first."
+      deleteWarning={async ({ id }) =>
+        `${await wipeWarning(api, id)} Their name stays in history. A user with an open task cannot be deleted.`
+      }
     >
-      {({ values, set, problems, record }) => {
-        if (record && !canManageUser(me, record))
-          return <Callout title={record.name} message="Only a System Administrator can change this user." />;
-        const roles = ROLES.filter((role) =>
-          record?.id === me.id ? role === me.role : canGrantRole(me, role),
-        );
-        return (
-          <>
-            <TextField
-              label="Name"
-              required
-              autoCapitalize="words"
-              value={values.name}
-              error={problems.name}
-              onChangeText={(name) => set({ name })}
-            />
-            <TextField
-              label="Email"
-              required
-              inputMode="email"
-              autoCapitalize="none"
-              autoCorrect={false}
-              value={values.email}
-              error={problems.email}
-              onChangeText={(email) => set({ email })}
-            />
-            <ChoiceChips
-              label="Role"
-              options={optionsOf(roles, ROLE_LABELS)}
-              value={values.role}
-              onChange={(role: User['role']) => set({ role })}
-            />
-            {record ? (
-              <UserAccess user={record} />
-            ) : (
-              <Callout message="After saving, open this user to give them their personal link." />
-            )}
-          </>
-        );
-      }}
+      {(form) => <UserFields form={form} />}
     </RecordForm>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LinkPreview } from '../../../domain';
-import { copyWithNotice } from '../../components/access/copy';
+import { CopyButton } from '../../components/access/CopyButton';
 import { Avatar, Button, Callout, Text, useWideLayout } from '../../components/ui';
 import { resetAttempt, signInWithLink } from '../../hooks/signIn';
 import { space } from '../../theme';
@@ -45,11 +45,11 @@ export function LinkScreen({ name, organization, code }: LinkPreview & { code: s
           <Callout
             title="Did the app not open?"
             message="Install Field Survey, choose “Use a personal link” and paste this code."
-            action={{ label: 'Copy code', icon: 'content-copy', onPress: () => copyWithNotice(code, 'Code') }}
           />
           <Text selectable center variant="caption">
             {code}
           </Text>
+          <CopyButton label="Copy code" text={code} variant="secondary" />
         </>
       )}
       <Button label="This is not me" variant="quiet" onPress={resetAttempt} />

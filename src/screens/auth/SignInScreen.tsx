@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
+import { MESSAGES } from '../../../domain';
 import { Button, Callout, Loading, Text, TextField } from '../../components/ui';
 import { signInWithLink, signInWithPassword, useAttempt } from '../../hooks/signIn';
 import { readNotice, useSessionStore } from '../../store/session';
@@ -77,6 +78,7 @@ export function SignInScreen() {
   const { reason, loss } = readNotice(useSessionStore((state) => state.notice));
   const [byLink, setByLink] = useState(false);
   const message = problem ?? reason;
+  const refused = message === MESSAGES.blocked || message === MESSAGES.noAccess;
   if (busy === 'link') {
     return (
       <AuthFrame>
@@ -86,9 +88,11 @@ export function SignInScreen() {
   }
   return (
     <AuthFrame>
-      <Text role="heading" aria-level={2} variant="title">
-        Welcome
-      </Text>
+      {!refused && (
+        <Text role="heading" aria-level={2} variant="title">
+          Welcome
+        </Text>
+      )}
       {message ? (
         <Callout
           kind="error"
@@ -103,9 +107,11 @@ export function SignInScreen() {
         label={byLink ? 'Use a password' : 'Use a personal link'}
         onPress={() => setByLink(!byLink)}
       />
-      <Text variant="caption" tone="muted" center>
-        Can’t get in? Ask your administrator for a personal link.
-      </Text>
+      {!refused && (
+        <Text variant="caption" tone="muted" center>
+          Can’t get in? Ask your administrator for a link.
+        </Text>
+      )}
     </AuthFrame>
   );
 }

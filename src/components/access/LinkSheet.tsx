@@ -3,10 +3,10 @@ import { useMemo } from 'react';
 import { Platform, Share, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { PersonalLink } from '../../../domain';
-import { colors, space } from '../../theme';
+import { colors } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
-import { Button, Callout, Text } from '../ui';
-import { copyWithNotice } from './copy';
+import { Button, Callout, Sheet, Text } from '../ui';
+import { CopyButton } from './CopyButton';
 
 const QR_SIZE = 200;
 /** The blank modules that a scanner needs around the code. */
@@ -25,39 +25,49 @@ function qrDrawing(text: string): { side: number; path: string } {
   return { side: count + 2 * QUIET, path };
 }
 
-export function LinkCard({ link: { url, expiresAt } }: { link: PersonalLink }) {
+interface Props {
+  name: string;
+  link: PersonalLink;
+  onClose: () => void;
+}
+
+export function LinkSheet({ name, link: { url, expiresAt }, onClose }: Props) {
   const { side, path } = useMemo(() => qrDrawing(url), [url]);
   const canShare = Platform.OS !== 'web' || 'share' in navigator;
   // Closing a browser's share sheet rejects.
   const share = () => Share.share({ message: url }).catch(() => undefined);
   return (
-    <>
+    <Sheet
+      visible
+      title={`Link for ${name}`}
+      onClose={onClose}
+      actions={
+        <>
+          {canShare && <Button grow label="Share" icon="share-variant" variant="secondary" onPress={share} />}
+          <CopyButton label="Copy link" text={url} />
+        </>
+      }
+    >
       <View accessible role="img" aria-label="QR code of the personal link" style={styles.code}>
         <Svg width={QR_SIZE} height={QR_SIZE} viewBox={`0 0 ${side} ${side}`}>
           <Path d={path} fill={colors.text} />
         </Svg>
       </View>
-      <Text selectable center testID="personal-link">
+      <Text selectable center variant="caption" testID="personal-link">
         {url}
       </Text>
-      <Text variant="caption" tone="muted" center>
-        Works once, until {formatDateTime(expiresAt)}. It is shown only now.
+      <Text tone="muted" center>
+        Works once, until {formatDateTime(expiresAt)}. Whoever opens it is signed in, so give it to nobody
+        else.
       </Text>
       {LOOPBACK.test(url) && (
         <Callout
           kind="warning"
-          message="This address opens only on the server’s own computer. For phones, start the server with --public-url."
+          message="This address opens only on the server’s own computer. For phones, set the server’s public URL."
         />
       )}
-      <View style={styles.row}>
-        <Button grow label="Copy link" icon="content-copy" onPress={() => copyWithNotice(url, 'Link')} />
-        {canShare && <Button grow label="Share" icon="share-variant" variant="secondary" onPress={share} />}
-      </View>
-    </>
+    </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
-  code: { alignSelf: 'center', backgroundColor: colors.surface },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-});
+const styles = StyleSheet.create({ code: { alignSelf: 'center', backgroundColor: colors.surface } });
