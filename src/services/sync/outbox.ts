@@ -8,6 +8,18 @@ const PREFIX = 'outbox:';
 const isEntry = (stored: Entry | undefined): stored is Entry =>
   stored?.format === STORAGE_FORMAT && typeof stored.item?.kind === 'string' && !!stored.item.payload;
 
+/** A new list, still in order. It works from the end, where nearly all changes are. */
+function revised(list: readonly Entry[], gone: Entry[], added: Entry[]): Entry[] {
+  const next = list.slice();
+  for (const entry of gone) next.splice(next.lastIndexOf(entry), 1);
+  for (const entry of added) {
+    let at = next.length;
+    while (at > 0 && byOrder(next[at - 1]!, entry) > 0) at--;
+    next.splice(at, 0, entry);
+  }
+  return next;
+}
+
 /** The durable queue: one storage key an item, so no write can damage another. */
 export class Outbox {
   /** Tells of the entries that changed or went. */
@@ -58,6 +70,7 @@ export class Outbox {
     const changes = new Map<string, Entry | undefined>();
     let unreadable = 0;
     keys.forEach((key, index) => {
+      if (texts[index] === JSON.stringify(held[index])) return;
       const entry = parseStored<Entry>(texts[index]);
       if (texts[index] != null && !isEntry(entry)) unreadable++;
       // What this tab wrote during the read is newer than what was read.
@@ -103,24 +116,19 @@ export class Outbox {
   }
 
   private apply(changes: Map<string, Entry | undefined>): void {
-    const touched: Entry[] = [];
-    const answered: Entry[] = [];
-    const entries = [...this.entries];
-    for (const [key, entry] of changes) {
-      const before = this.byKey.get(key);
-      if (before) entries.splice(entries.lastIndexOf(before), 1);
-      if (entry) {
-        entries.push(entry);
-        this.byKey.set(key, entry);
-        this.lastOrder = Math.max(this.lastOrder, entry.order);
-        if (before && isWaiting(before) && !isWaiting(entry)) answered.push(entry);
-      } else this.byKey.delete(key);
-      if (entry ?? before) touched.push((entry ?? before)!);
+    const gone = [...changes.keys()].flatMap((key) => this.byKey.get(key) ?? []);
+    const added = [...changes.values()].flatMap((entry) => entry ?? []).sort(byOrder);
+    if (gone.length + added.length === 0) return;
+    for (const { key } of gone) this.byKey.delete(key);
+    for (const entry of added) this.byKey.set(entry.key, entry);
+    this.lastOrder = Math.max(this.lastOrder, added.at(-1)?.order ?? 0);
+    this.entries = revised(this.entries, gone, added);
+    this.waiting = revised(this.waiting, gone.filter(isWaiting), added.filter(isWaiting));
+
+    this.changed.emit([...gone, ...added]);
+    for (const { key } of gone.filter(isWaiting)) {
+      const entry = changes.get(key);
+      if (entry && !isWaiting(entry)) this.answered.emit(entry);
     }
-    if (touched.length === 0) return;
-    this.entries = entries.sort(byOrder);
-    this.waiting = entries.filter(isWaiting);
-    this.changed.emit(touched);
-    for (const entry of answered) this.answered.emit(entry);
   }
 }
