@@ -2,5 +2,7 @@
 import './src/services/tracking';
 import { registerRootComponent } from 'expo';
 import App from './App';
+import { keepAppShell } from './src/services/device/appShell';
 
+keepAppShell();
 registerRootComponent(App);
