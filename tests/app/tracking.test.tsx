@@ -85,7 +85,7 @@ describe('the switch', () => {
       foregroundService: expect.anything(),
     });
     await waitFor(async () => expect((await world.worker.pull()).user.trackingEnabled).toBe(true));
-    expect(screen.queryByText('Open settings')).toBeNull();
+    expect(screen.queryAllByText('Open settings').length).toBe(0);
 
     await toggle();
     await until(false);
@@ -104,7 +104,7 @@ describe('the switch', () => {
 
     gps.foreground = 'granted';
     moveApp('active');
-    await waitFor(() => expect(screen.queryByText('Open settings')).toBeNull());
+    await waitFor(() => expect(screen.queryAllByText('Open settings').length).toBe(0));
   });
 
   test('explains each lesser access, and looks again when the app returns', async () => {

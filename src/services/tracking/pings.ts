@@ -1,4 +1,11 @@
-import { LIMITS, Refusal, pingReplySchema, type LocationPing, type PingReply } from '../../../domain';
+import {
+  LIMITS,
+  Refusal,
+  endsSignIn,
+  pingReplySchema,
+  type LocationPing,
+  type PingReply,
+} from '../../../domain';
 import { createApi } from '../api';
 import { serverUrl } from '../device/serverUrl';
 import { tokenVault } from '../device/token';
@@ -10,7 +17,6 @@ const RUN_MS = 5_000;
 const TIMEOUT_MS = 8_000;
 const PINGS_PER_RUN = 50;
 
-const STOPS_TRACKING = ['blocked', 'unauthorized', 'no_access'];
 const NEVER_ACCEPTED = ['forbidden', 'invalid'];
 
 function afterReply(plan: Plan, { trackingEnabled, endedTaskIds }: PingReply): Plan | undefined {
@@ -35,9 +41,9 @@ async function sendNewest(): Promise<void> {
       const reply = await api.call(pingReplySchema, request);
       edit = (plan) => afterReply(plan, reply);
     } catch (error) {
-      const code = error instanceof Refusal ? error.code : '';
-      if (STOPS_TRACKING.includes(code)) edit = () => undefined;
-      if (!NEVER_ACCEPTED.includes(code)) break;
+      if (!(error instanceof Refusal)) break;
+      if (endsSignIn(error) || error.code === 'no_access') edit = () => undefined;
+      if (!NEVER_ACCEPTED.includes(error.code)) break;
     }
     answered.push(ping);
     if (Date.now() - started > RUN_MS) break;
