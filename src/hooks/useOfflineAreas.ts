@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { messageOf } from '../services/api';
-import { loadAreas } from '../services/offline';
+import { loadAreas, pauseAllAreas } from '../services/offline';
 import { areasStore } from '../services/offline/areas';
 import { fetchBaseMap, type BaseMap } from '../services/offline/baseMap';
 import { useSyncStatus } from './workspace';
@@ -40,6 +40,10 @@ export function useAreaExpiry(): void {
     const check = () => void loadAreas().catch(() => undefined);
     check();
     const listener = AppState.addEventListener('change', (state) => state === 'active' && check());
-    return () => listener.remove();
+    return () => {
+      listener.remove();
+      // A download belongs to the sign-in that started it.
+      void pauseAllAreas();
+    };
   }, []);
 }

@@ -2,6 +2,7 @@ import type { SignIn, User } from '../../domain';
 import { deviceStorage } from './device/storage';
 import { tokenVault } from './device/token';
 import { wipeMedia } from './media/wipe';
+import { wipeOfflineAreas } from './offline';
 import { parseStored } from './sync/storage';
 import { wipeTracking } from './tracking';
 
@@ -13,7 +14,12 @@ const WIPING = 'wiping';
 export const LINK_DEVICE = 'linkDevice';
 
 /** Each stops its own writers, erases what it keeps outside key-value storage, and can be repeated. */
-const ERASERS: (() => Promise<void>)[] = [() => tokenVault.clear(), wipeMedia, wipeTracking];
+const ERASERS: (() => Promise<void>)[] = [
+  () => tokenVault.clear(),
+  wipeMedia,
+  wipeOfflineAreas,
+  wipeTracking,
+];
 
 /** Whose data is on the device. */
 export interface Owner {

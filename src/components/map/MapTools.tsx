@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import type { LatLng } from '../../../domain';
 import { colors, radius, shadows, sizes, space } from '../../theme';
@@ -15,6 +16,7 @@ interface Props {
 
 /** The controls that float over the map. */
 export function MapTools({ onSearch, onLayers, onShowWork, locate, onLocated }: Props) {
+  const navigation = useNavigation();
   return (
     <View style={styles.tools}>
       <Touchable aria-label="Jump to object" style={styles.search} onPress={onSearch}>
@@ -34,6 +36,12 @@ export function MapTools({ onSearch, onLayers, onShowWork, locate, onLocated }: 
             onPress={onShowWork}
           />
         )}
+        <IconButton
+          variant="floating"
+          icon="download"
+          label="Offline areas"
+          onPress={() => navigation.navigate('OfflineAreas')}
+        />
       </View>
     </View>
   );

@@ -41,7 +41,9 @@ export function AreaCard({ area, progress, onShow }: Props) {
 
   async function remove() {
     const message = 'Its base map will no longer show without a connection. Tasks and layers stay.';
-    if (!(await confirm({ title: `Delete ${name}?`, message, confirmLabel: 'Delete', destructive: true })))
+    if (
+      !(await confirm({ title: `Delete ${name}?`, message, confirmLabel: 'Delete area', destructive: true }))
+    )
       return;
     await deleteArea(area.id).catch((error: unknown) =>
       toast({ kind: 'error', title: `${name} was not deleted`, detail: messageOf(error) }),
@@ -85,7 +87,7 @@ export function AreaCard({ area, progress, onShow }: Props) {
         {progress !== undefined
           ? action('Pause', () => pauseArea(area.id), 'secondary')
           : area.state !== 'ready' && action(resume, () => resumeArea(area.id, engine), 'secondary')}
-        {action('Show', onShow, 'quiet')}
+        {action('Show on map', onShow, 'quiet')}
         {action('Delete', remove, 'quiet')}
       </View>
     </Card>
@@ -95,5 +97,11 @@ export function AreaCard({ area, progress, onShow }: Props) {
 const styles = StyleSheet.create({
   content: { gap: space.xs, paddingBottom: space.sm },
   head: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.xs },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginTop: space.xs,
+    gap: space.xs,
+  },
 });

@@ -60,6 +60,13 @@ export function AreaDrawing({ hiddenLayerIds, corners, onChange }: Props) {
     ];
   }, [layerSources, pins, corners]);
 
+  function takeView() {
+    const taken = cornersOfView(visible!);
+    onChange(taken);
+    // Steps back, so that the rectangle's edges show.
+    setView({ bounds: bboxOf(taken)! });
+  }
+
   return (
     <>
       <MapCanvas
@@ -86,7 +93,7 @@ export function AreaDrawing({ hiddenLayerIds, corners, onChange }: Props) {
             variant="secondary"
             style={shadows.floating}
             disabled={!visible}
-            onPress={() => visible && onChange(cornersOfView(visible))}
+            onPress={takeView}
           />
         )}
         <LocateButton locate={locate} onFound={(place) => setView(viewOf(place))} />

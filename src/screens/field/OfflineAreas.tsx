@@ -1,14 +1,14 @@
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LIMITS, type Bbox } from '../../../domain';
+import { LIMITS, isActive, type Bbox } from '../../../domain';
 import { MapCanvas } from '../../components/map/MapCanvas';
 import { AreaCard } from '../../components/offline/AreaCard';
 import { MapAndPanel } from '../../components/offline/MapAndPanel';
 import { Button, EmptyState, Loading, Page, ProgressBar, Text } from '../../components/ui';
 import { useOfflineAreas } from '../../hooks/useOfflineAreas';
-import { markSource } from '../../services/map/scene';
-import type { Area } from '../../services/offline/areas';
+import { useList } from '../../hooks/workspace';
+import { markSource, taskSource, type Viewpoint } from '../../services/map/scene';
 import { outlinesOf } from '../../services/offline/rectangle';
 import { totalBytes } from '../../services/offline/size';
 import { colors, space } from '../../theme';
@@ -16,16 +16,21 @@ import { formatBytes } from '../../utils/format';
 
 const ignoreTap = () => undefined;
 
-function AreaMap({ bbox }: { bbox: Bbox }) {
-  const view = useMemo(() => ({ bounds: bbox }), [bbox]);
-  const sources = useMemo(() => [markSource('area', outlinesOf([bbox]), colors.info, 6)], [bbox]);
+/** Moves to the area when it is another, and each time `asked` is a new object. */
+function AreaMap({ bbox, asked }: { bbox: Bbox; asked: Viewpoint | undefined }) {
+  const tasks = useList('task');
+  const view = useMemo(() => asked ?? { bounds: bbox }, [asked, bbox]);
+  const sources = useMemo(
+    () => [markSource('area', outlinesOf([bbox]), colors.info, 6), taskSource(tasks.filter(isActive))],
+    [bbox, tasks],
+  );
   return <MapCanvas sources={sources} view={view} onPress={ignoreTap} />;
 }
 
 export function OfflineAreas() {
-  const navigation = useNavigation<NavigationProp<{ NewOfflineArea: undefined }>>();
+  const navigation = useNavigation();
   const { areas, progress, failure, retry } = useOfflineAreas();
-  const [shownId, setShownId] = useState<Area['id'] | null>(null);
+  const [asked, setAsked] = useState<{ id: string; view: Viewpoint }>();
 
   if (failure) {
     const action = { label: 'Try again', onPress: retry };
@@ -43,7 +48,7 @@ export function OfflineAreas() {
   const add = (
     <Button grow icon="plus" label="New area" onPress={() => navigation.navigate('NewOfflineArea')} />
   );
-  const shown = areas.find(({ id }) => id === shownId) ?? areas[0];
+  const shown = areas.find(({ id }) => id === asked?.id) ?? areas[0];
   if (!shown) {
     return (
       <Page actions={add} scroll={false}>
@@ -58,13 +63,22 @@ export function OfflineAreas() {
 
   const used = totalBytes(areas);
   return (
-    <MapAndPanel map={<AreaMap bbox={shown.bbox} />} mapShare={0.5} actions={add}>
+    <MapAndPanel
+      map={<AreaMap bbox={shown.bbox} asked={shown.id === asked?.id ? asked.view : undefined} />}
+      mapShare={0.5}
+      actions={add}
+    >
       <View style={styles.usage}>
         <Text variant="label">{`${formatBytes(used)} of ${formatBytes(LIMITS.offlineBytes)} used`}</Text>
         <ProgressBar value={used / LIMITS.offlineBytes} label="Space used by offline areas" />
       </View>
       {areas.map((area) => (
-        <AreaCard key={area.id} area={area} progress={progress[area.id]} onShow={() => setShownId(area.id)} />
+        <AreaCard
+          key={area.id}
+          area={area}
+          progress={progress[area.id]}
+          onShow={() => setAsked({ id: area.id, view: { bounds: area.bbox } })}
+        />
       ))}
     </MapAndPanel>
   );

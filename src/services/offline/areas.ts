@@ -45,6 +45,9 @@ export async function saveArea(area: Area): Promise<void> {
   showArea(area);
 }
 
+export const isStored = async (id: string): Promise<boolean> =>
+  Boolean((await deviceStorage.getMany([PREFIX + id]))[0]);
+
 export async function readAreas(): Promise<Area[]> {
   const texts = await deviceStorage.getMany(await storedKeys());
   return texts.flatMap((text) => areaSchema.safeParse(parseStored(text)).data ?? []);

@@ -2,10 +2,10 @@ import { LIMITS } from '../../../domain';
 import { formatBytes } from '../../utils/format';
 import { messageOf } from '../api';
 import type { SyncEngine } from '../sync';
-import { otherAreas, saveArea, showArea, type Area } from './areas';
+import { forgetArea, isStored, otherAreas, saveArea, showArea, type Area } from './areas';
 import { fetchBaseMap } from './baseMap';
 import { storageFull } from './packJob';
-import { fillPack, packBytes } from './packs';
+import { fillPack, packBytes, removePack } from './packs';
 import { estimateTileBytes, objectBytes, roomLeft, whyTooLarge } from './size';
 
 /** Tiles keep arriving for a moment after a download is told to stop. */
@@ -50,6 +50,7 @@ export async function download(start: Area, { engine, stopper, onProgress }: Dow
     if (tooLarge) throw new Error(tooLarge);
     // The oldest tile sets the expiry, so a resumed download does not move it.
     change({ layerBytes, expiresAt: area.expiresAt ?? (baseMap.keptMs && Date.now() + baseMap.keptMs) });
+    if (!(await isStored(id))) return await forgetArea(id);
     await saveArea(area).catch(() => Promise.reject(storageFull()));
 
     let shownPercent = -1;
@@ -72,6 +73,8 @@ export async function download(start: Area, { engine, stopper, onProgress }: Dow
   }
 
   try {
+    // Another browser tab may have deleted the area meanwhile, or erased everything.
+    if (!(await isStored(id))) return await removePack(id).then(() => forgetArea(id));
     area = { ...area, sizeBytes: area.layerBytes + (await packBytes(id)) };
     if (area.state === 'ready' && area.sizeBytes > roomLeft(otherAreas(id)))
       area = { ...area, state: 'incomplete', problem: LIMIT_REACHED };

@@ -91,6 +91,8 @@ export async function pauseArea(id: string): Promise<void> {
   else release(id);
 }
 
+export const pauseAllAreas = (): Promise<unknown> => Promise.all([...downloads.keys()].map(pauseArea));
+
 /** Resolves once the area is stored and its download has been queued. */
 export const addArea = (choice: Pick<OfflineArea, 'bbox' | 'layerIds'>, engine: SyncEngine): Promise<void> =>
   inTurn(async () => {
@@ -110,7 +112,7 @@ export const deleteArea = (id: string): Promise<void> =>
 
 export const wipeOfflineAreas = (): Promise<void> =>
   inTurn(async () => {
-    await Promise.all([...downloads.keys()].map(pauseArea));
+    await pauseAllAreas();
     await forgetAllAreas();
     await removeAllPacks();
   });
