@@ -1,12 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import * as Location from 'expo-location';
 import { statusColors } from '../../src/theme';
 import { SITE } from '../support/crew';
 import { addValves, near, pointAt, positionOf } from '../support/mapData';
+import { samplePhoto } from '../support/mediaSamples';
+import { fixAt, nextShot, realisticCamera, setGps } from '../support/native/camera';
 import { drawn, mapCard, mapRig, moveMap, tapMap } from '../support/native/map';
-import { launchAs, openTab, phoneWorld, press, type } from '../support/native/phone';
+import { launchAs, openTab, phoneWorld, press, setAirplaneMode, type } from '../support/native/phone';
 
 const world = phoneWorld();
+realisticCamera();
+
 const idsIn = (sourceId) => drawn(sourceId).map(({ properties }) => properties.id);
 
 async function openMap(person) {
@@ -14,6 +17,26 @@ async function openMap(person) {
   await openTab('Map');
   await screen.findByTestId('map');
 }
+
+test('acceptance check 5: a photo that is not sent yet has a pin, which opens it', async () => {
+  await world.addTask({ status: 'inProgress', location: near(100) });
+  setGps({ current: fixAt(SITE) });
+  await openMap(world.worker);
+  await waitFor(() => expect(drawn('tasks')).toHaveLength(1));
+  await tapMap(near(100));
+  await press('Open task');
+  await setAirplaneMode(true);
+  nextShot(await samplePhoto());
+  await press('Add photo');
+  await screen.findByRole('button', { name: /^Photo/ });
+  await press(/^Location/);
+
+  await waitFor(() => expect(drawn('media')).toMatchObject([{ geometry: pointAt(SITE) }]));
+  await tapMap(SITE);
+  await (await mapCard()).findByText(/Not sent yet/);
+  await press('Open photo');
+  await screen.findByText('Photo 1 of 1');
+});
 
 test('acceptance check 11: Jump to object switches its layer on, centres the map and opens the card', async () => {
   const { layer, add } = await addValves(world.admin, { editableRoles: [] });
@@ -80,11 +103,7 @@ test("a dispatcher sees a worker's last position with its age, and their own", a
   expect(card.getByText(/^Seen 10/)).toBeTruthy();
 
   const office = near(900);
-  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: true });
-  Location.getCurrentPositionAsync.mockResolvedValueOnce({
-    coords: { latitude: office.lat, longitude: office.lng, accuracy: 5 },
-    timestamp: Date.now(),
-  });
+  setGps({ current: fixAt(office) });
   await press('My position');
   await waitFor(() => expect(mapRig.stops.at(-1).center).toEqual(positionOf(office)));
   expect(drawn('me$')).toMatchObject([{ geometry: pointAt(office) }]);

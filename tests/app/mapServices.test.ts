@@ -85,6 +85,8 @@ test('a change to one object rebuilds at most one part of its layer', () => {
   }
   expect(rebuiltBy({ attributes: { name: 'Renamed' } })).toEqual([]);
   expect(rebuiltBy({ geometry: { type: 'Point', coordinates: [9, 48] } })).toEqual([1]);
+  // The server's copy of the same move.
+  expect(rebuiltBy({ geometry: { type: 'Point', coordinates: [9, 48] }, version: 2 })).toEqual([]);
   expect(rebuiltBy({ deleted: true })).toEqual([1]);
   expect(parts().map(({ features }) => features.length)).toEqual([PART_SIZE, PART_SIZE - 1, 1]);
 });

@@ -6,8 +6,9 @@ import { useObjectName } from '../../hooks/useObjectName';
 import { useEngine, useMe, useRecord } from '../../hooks/workspace';
 import type { Hit } from '../../services/map/hits';
 import { valueText } from '../../services/valueText';
-import { space, statusColors } from '../../theme';
+import { sizes, space, statusColors } from '../../theme';
 import { formatAge, formatDateTime } from '../../utils/dates';
+import { Thumbnail } from '../media/Thumbnail';
 import { Button, InfoRow, Text } from '../ui';
 import { CardFrame } from './CardFrame';
 
@@ -90,11 +91,14 @@ function MediaCard({ id, onClose }: Props) {
       caption={`${type === 'photo' ? 'Photo' : 'Video'} taken here`}
       onClose={onClose}
     >
-      <Text tone="muted">
-        {formatDateTime(takenAt)}
-        {uploadState !== 'done' && ' · Not sent yet'}
-      </Text>
-      <View style={styles.buttons}>
+      <View style={styles.row}>
+        <Thumbnail media={media} size={sizes.control} />
+        <Text tone="muted" style={styles.shrink}>
+          {formatDateTime(takenAt)}
+          {uploadState !== 'done' && ' · Not sent yet'}
+        </Text>
+      </View>
+      <View style={styles.row}>
         <Button
           compact
           grow
@@ -120,4 +124,7 @@ export const CARDS = {
   media: MediaCard,
 } satisfies Record<Hit['kind'], unknown>;
 
-const styles = StyleSheet.create({ buttons: { flexDirection: 'row', gap: space.sm } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  shrink: { flexShrink: 1 },
+});
