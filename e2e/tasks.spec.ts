@@ -1,4 +1,4 @@
-import { DESK, button, expect, expectAccessible, shown, test } from './support/fixtures';
+import { DESK, button, expect, expectAccessible, openTab, shown, test } from './support/fixtures';
 
 const row = (page, title = 'Inspect hydrant') => button(page, new RegExp(`^${title}`));
 const input = (page, name) => page.getByRole('textbox', { name, exact: true });
@@ -128,4 +128,26 @@ test('the editor asks before typed text is lost, and what it saves offline waits
   await office.context().setOffline(false);
   await expect(shown(office, 'Nothing is waiting.')).toBeVisible();
   expect((await officeTask(crew)).title).toBe('Flush hydrant');
+});
+
+test('a long list keeps its place, and draws no more rows, behind an open task or another tab', async ({
+  open,
+  crew,
+}) => {
+  for (let number = 1; number <= 80; number++) await crew.addTask({ title: `Job ${number}` });
+  const phone = await open(crew.worker);
+  await expect(row(phone, 'Job 1,')).toBeVisible();
+  await phone.mouse.move(200, 500);
+  await phone.mouse.wheel(0, 2400);
+  await row(phone, 'Job 30,').click();
+  await expect(button(phone, 'Accept')).toBeVisible();
+  const drawn = phone.locator('[aria-label^="Job "]');
+  expect(await drawn.count()).toBeLessThan(40);
+  await phone.goBack();
+  await expect(row(phone, 'Job 30,')).toBeInViewport();
+  await openTab(phone, 'Settings');
+  await expect(button(phone, 'Sync now')).toBeVisible();
+  expect(await drawn.count()).toBeLessThan(40);
+  await openTab(phone, 'Tasks');
+  await expect(row(phone, 'Job 30,')).toBeInViewport();
 });

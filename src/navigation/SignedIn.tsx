@@ -10,6 +10,7 @@ import { useAreaExpiry } from '../hooks/useOfflineAreas';
 import { useTaskNotices } from '../hooks/useTaskNotices';
 import { useMe } from '../hooks/workspace';
 import { colors, fonts } from '../theme';
+import './coveredScreens';
 import { HomeTabs } from './HomeTabs';
 import type { RootParams, StackParams } from './params';
 import type { RouteDef } from './routeDef';

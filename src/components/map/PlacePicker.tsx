@@ -54,7 +54,7 @@ export function PlacePicker({ title, start, onPick, onClose }: Props) {
   }
 
   return (
-    <Sheet visible title={title} scroll={false} onClose={onClose}>
+    <Sheet wide visible title={title} scroll={false} onClose={onClose}>
       <View style={styles.map}>
         <MapCanvas sources={[...objectSources, pin]} view={view} onPress={(_hits, tapped) => tap(tapped)} />
         <IconButton

@@ -7,7 +7,7 @@ export function TaskUnavailable() {
   const navigation = useNavigation();
   const arriving = useSyncStatus(
     ({ loaded, syncedAt, offline, pullProblem }) =>
-      loaded === 'nothing' || (syncedAt === null && !offline && !pullProblem),
+      loaded !== 'all' || (syncedAt === null && !offline && !pullProblem),
   );
   return (
     <Page>

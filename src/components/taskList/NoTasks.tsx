@@ -12,7 +12,7 @@ interface Props {
 /** Says why the list is empty. Only a finished sync can tell that there are no tasks. */
 export function NoTasks({ filtered, board, onClear, onRetry }: Props) {
   const known = useSyncStatus(({ syncedAt, loaded }) => syncedAt !== null && loaded === 'all');
-  const problem = useSyncStatus((status) => status.pullProblem);
+  const problem = useSyncStatus(({ pullProblem, loaded }) => loaded === 'all' && pullProblem);
   if (filtered)
     return (
       <EmptyState

@@ -14,6 +14,8 @@ export interface OverlayProps {
   actions?: ReactNode;
   /** False for content that brings its own list: the panel is then tall and has no padding. */
   scroll?: boolean;
+  /** For content that needs room at a desk, such as a map. */
+  wide?: boolean;
   testID?: string;
 }
 
@@ -31,6 +33,7 @@ export function Overlay({
   children,
   actions,
   scroll = true,
+  wide,
   docked,
   closeButton,
   above,
@@ -59,6 +62,7 @@ export function Overlay({
             style={[
               styles.panel,
               docked && [styles.docked, { paddingBottom: insets.bottom }],
+              wide && styles.wide,
               !scroll && styles.tall,
             ]}
           >
@@ -115,6 +119,7 @@ const styles = StyleSheet.create({
     ...shadows.floating,
   },
   docked: { maxWidth: sizes.readable, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  wide: { maxWidth: sizes.readable },
   tall: { height: 620 },
   head: { flexDirection: 'row', alignItems: 'center', padding: space.md, paddingBottom: space.sm },
   headWithButton: { paddingTop: space.sm, paddingRight: space.sm, paddingBottom: space.xs },

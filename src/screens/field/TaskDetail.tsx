@@ -62,6 +62,8 @@ function OpenTask({ task }: { task: Task }) {
       if (status === 'done')
         toast({ kind: 'success', title: 'Task completed', detail: savedHint(engine.status) });
     } catch (error) {
+      const media = engine.records.childrenOf('media', task.id);
+      if (status === 'done' && media.some(({ uploadState }) => uploadState === 'failed')) reveal('media');
       toast({ kind: 'error', title, detail: messageOf(error) });
     }
   }
@@ -88,7 +90,9 @@ function OpenTask({ task }: { task: Task }) {
         }
         second={
           <>
-            <Media task={task} />
+            <View ref={mark('media')} collapsable={false}>
+              <Media task={task} />
+            </View>
             <TaskHistory task={task} />
             {work && office && <View>{office}</View>}
           </>

@@ -1,0 +1,2 @@
+// A phone keeps the layout of covered screens by itself.
+export {};
