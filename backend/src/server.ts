@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import { createApp } from './app';
 import { beginEpoch } from './db/installation';
 import type { Backend } from './services/backend';
+import { clearAbandoned } from './services/media/incoming';
 import { keepPruningPings } from './services/pings';
 
 // A video over a weak signal may take any time, so only silence ends a request. The keep-alive
@@ -43,6 +44,7 @@ export async function listen(
   { host, port, wrap = (app) => app }: ListenOptions,
 ): Promise<RunningServer> {
   await beginEpoch(backend.db);
+  await clearAbandoned(backend.settings.mediaDir);
   const server = createServer(TIMEOUTS, logRequests(backend.log))
     .on('request', wrap(createApp(backend)))
     .setTimeout(SILENCE_MS);
