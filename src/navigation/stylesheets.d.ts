@@ -1,0 +1,2 @@
+// Metro bundles stylesheets for the web.
+declare module '*.css';
