@@ -64,11 +64,8 @@ export async function importLayer(
   const spool = await Spool.open();
   try {
     for await (const features of readGeoJson(file, skips)) {
-      for (const feature of features) {
-        survey.add(feature);
-        identities.note(feature);
-      }
-      await spool.add(features);
+      for (const feature of features) survey.add(feature);
+      await spool.add(features.map((feature) => identities.key(feature)));
     }
     const before = await findLayerToFill(db, user, layerId, options);
     const { layer, columns, added, ignored } = await planFor(db, before, survey, skips);

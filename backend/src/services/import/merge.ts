@@ -15,7 +15,7 @@ import type { Db } from '../../db/schema';
 import { FieldJudge } from '../edits/conflicts';
 import { attributesOf, type Column } from './attributes';
 import type { Feature } from './geojson';
-import type { Identities } from './identity';
+import type { Identities, Keyed } from './identity';
 
 /** All imports count as one device, so a file overwrites what a file set and never what a person did. */
 const DEVICE = 'import';
@@ -68,11 +68,11 @@ function valuesOf(feature: Feature, { layer, columns }: Mapping): Values | strin
 /** The first feature that has an object's id but may be another thing: two exports both count 1, 2, 3. */
 export async function firstStranger(
   db: Db,
-  batch: Feature[],
+  batch: Keyed[],
   mapping: Mapping,
 ): Promise<Feature | undefined> {
   const numbered = batch.filter(({ id = '' }) => /^\d+$/.test(id));
-  const ids = numbered.map((feature) => mapping.identities.byId(feature));
+  const ids = numbered.map((feature) => mapping.identities.idOf(feature));
   const known = await storedById(db, ids);
   return numbered.find((feature, at) => {
     const stored = known.get(ids[at]);
@@ -124,12 +124,12 @@ function outcomeOf(
 }
 
 /** Decides a batch against what the layer holds now. It writes nothing. */
-export async function decide(db: Db, batch: Feature[], mapping: Mapping, ids: ImportIds): Promise<Outcome[]> {
+export async function decide(db: Db, batch: Keyed[], mapping: Mapping, ids: ImportIds): Promise<Outcome[]> {
   const { identities, columns } = mapping;
   const entries = batch.map((feature) => ({
     feature,
     values: valuesOf(feature, mapping),
-    id: identities.byId(feature),
+    id: identities.idOf(feature),
   }));
   if (ids === 'add') {
     const taken = await storedById(

@@ -9,7 +9,8 @@ export class Skips {
   add(place: number, reason: string): void {
     const group = this.groups.get(reason) ?? { reason, count: 0, features: [] };
     this.groups.set(reason, group);
-    if (++group.count <= PLACES_SHOWN) group.features.push(place);
+    group.count += 1;
+    group.features = [...group.features, place].sort((a, b) => a - b).slice(0, PLACES_SHOWN);
   }
 
   countOf(reason: string): number {

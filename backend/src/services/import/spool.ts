@@ -1,17 +1,25 @@
 import { randomUUID } from 'node:crypto';
+import { readSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import type { Feature } from './geojson';
+import { setImmediate } from 'node:timers/promises';
+import type { Keyed } from './identity';
 
 /** A batch is one transaction, so its size is how long others wait to write. */
-const BATCH = { features: 500, characters: 500_000 };
+const BATCH = { features: 500, bytes: 500_000 };
 
-/** Keeps checked features on disk, in batches, until the whole file is known to be good. */
+interface Slot {
+  /** The start of the object's id. */
+  rank: number;
+  position: number;
+  length: number;
+}
+
+/** Keeps checked features on disk until the whole file is known to be good. */
 export class Spool {
-  private readonly lengths: number[] = [];
-  private waiting: string[] = [];
-  private characters = 0;
+  private readonly slots: Slot[] = [];
+  private size = 0;
 
   private constructor(private readonly file: fs.FileHandle) {}
 
@@ -23,22 +31,30 @@ export class Spool {
     return new Spool(file);
   }
 
-  async add(features: Feature[]): Promise<void> {
-    for (const feature of features) {
+  async add(features: Keyed[]): Promise<void> {
+    const texts = features.map((feature) => {
       const json = JSON.stringify(feature);
-      this.waiting.push(json);
-      this.characters += json.length;
-      if (this.waiting.length >= BATCH.features || this.characters >= BATCH.characters) await this.flush();
-    }
+      const length = Buffer.byteLength(json);
+      this.slots.push({ rank: parseInt(feature.objectId.slice(0, 7), 16), position: this.size, length });
+      this.size += length;
+      return json;
+    });
+    await this.file.appendFile(texts.join(''));
   }
 
-  async *batches(): AsyncGenerator<Feature[]> {
-    await this.flush();
-    let position = 0;
-    for (const length of this.lengths) {
-      const { buffer } = await this.file.read(Buffer.allocUnsafe(length), 0, length, position);
-      position += length;
-      yield JSON.parse(buffer.toString()) as Feature[];
+  /** A batch holds neighbouring ids, so that its commit rewrites a few pages of the database's index and not hundreds. */
+  async *batches(): AsyncGenerator<Keyed[]> {
+    this.slots.sort((a, b) => a.rank - b.rank);
+    for (let next = 0; next < this.slots.length; ) {
+      // SQLite's queries never yield, so this is when other requests get their turn.
+      await setImmediate();
+      const batch: Keyed[] = [];
+      for (let bytes = 0; next < this.slots.length && batch.length < BATCH.features && bytes < BATCH.bytes; ) {
+        const slot = this.slots[next++]!;
+        batch.push(this.read(slot));
+        bytes += slot.length;
+      }
+      yield batch.sort((a, b) => a.place - b.place);
     }
   }
 
@@ -46,11 +62,9 @@ export class Spool {
     return this.file.close();
   }
 
-  private async flush(): Promise<void> {
-    if (this.waiting.length === 0) return;
-    const bytes = Buffer.from(`[${this.waiting.join(',')}]`);
-    [this.waiting, this.characters] = [[], 0];
-    await this.file.appendFile(bytes);
-    this.lengths.push(bytes.length);
+  private read({ position, length }: Slot): Keyed {
+    const bytes = Buffer.allocUnsafe(length);
+    readSync(this.file.fd, bytes, 0, length, position);
+    return JSON.parse(bytes.toString()) as Keyed;
   }
 }
