@@ -92,6 +92,7 @@ describe('reading a file', () => {
       [fileOf(many(1200), crs('urn:ogc:def:crs:EPSG::32632')), 'EPSG::32632'],
       [fileOf(many(1200)).slice(0, -2), 'not complete, valid JSON'],
       [fileOf([feature({}, pointAt(797494, 5827326))]), 'another projection'],
+      [fileOf(many(3)).replace('"n":2', '"n":NaN'), 'after feature no. 2: look for NaN'],
       ['name,lat', 'not GeoJSON'],
       ['{"rows":[]}', 'no FeatureCollection'],
       [`${good}\n${good}`, 'not GeoJSON'],

@@ -18,8 +18,12 @@ export function ObjectTable({ columns, rows, textOf, onOpen }: Props) {
   const { fontScale } = useWindowDimensions();
   const width = columns.length * COLUMN_WIDTH * Math.min(fontScale, 2);
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.sheet}>
-      <View style={[styles.sheet, { width }]}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.sheet, { width }]}
+    >
+      <View style={styles.fill}>
         <View style={[styles.row, styles.head]}>
           {columns.map(({ key, label }) => (
             <Text key={key} variant="label" tone="primary" numberOfLines={2} style={styles.cell}>
@@ -56,7 +60,8 @@ export function ObjectTable({ columns, rows, textOf, onOpen }: Props) {
 }
 
 const styles = StyleSheet.create({
-  sheet: { flexGrow: 1 },
+  sheet: { minWidth: '100%' },
+  fill: { flex: 1 },
   row: {
     minHeight: sizes.control,
     flexDirection: 'row',
@@ -67,5 +72,5 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
   },
   head: { backgroundColor: colors.primaryPale },
-  cell: { flex: 1, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  cell: { flex: 1, minWidth: 0, paddingHorizontal: space.sm, paddingVertical: space.xs },
 });

@@ -14,11 +14,12 @@ const BANDS = [...ENDS.map((end) => `up to\n${end}`), `over\n${ENDS.at(-1)}`];
 function Bars({ byTime }: Pick<Totals, 'byTime'>) {
   const [width, setWidth] = useState(0);
   const slot = width / byTime.length;
+  const barWidth = 0.8 * slot;
   const spoken = byTime.map((count, at) => `${BANDS[at]!.replace('\n', ' ')}: ${formatCount(count, 'task')}`);
   const bars = byTime.map((value) => ({
     value,
     topLabelComponent: () => (
-      <Text variant="captionStrong" center allowFontScaling={false} style={{ width: slot }}>
+      <Text variant="captionStrong" center allowFontScaling={false} style={{ width: barWidth }}>
         {formatAmount(value)}
       </Text>
     ),
@@ -30,7 +31,7 @@ function Bars({ byTime }: Pick<Totals, 'byTime'>) {
       aria-label={spoken.join(', ')}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <View aria-hidden style={styles.plot}>
+      <View aria-hidden style={[styles.plot, { paddingLeft: 0.1 * slot }]}>
         {width > 0 && (
           <BarChart
             data={bars}
@@ -38,9 +39,9 @@ function Bars({ byTime }: Pick<Totals, 'byTime'>) {
             height={HEIGHT}
             // Room for the count above the tallest bar.
             maxValue={1.15 * Math.max(...byTime)}
-            barWidth={0.7 * slot}
-            spacing={0.3 * slot}
-            initialSpacing={0.15 * slot}
+            barWidth={barWidth}
+            spacing={0.2 * slot}
+            initialSpacing={0}
             endSpacing={0}
             frontColor={colors.primaryLight}
             barBorderTopLeftRadius={radius.sm}

@@ -32,7 +32,7 @@ function ImportForm({ layerId, layer, fresh }: { layerId: string; layer?: Layer;
             grow
             variant={done ? 'secondary' : 'primary'}
             icon="file-upload-outline"
-            label={state && !busy ? 'Choose another file' : 'Choose file'}
+            label={done ? 'Add another file' : 'Choose file'}
             busy={busy}
             onPress={chooseFile}
           />

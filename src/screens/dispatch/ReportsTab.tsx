@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { canDispatch } from '../../../domain';
 import { buildReport } from '../../../domain/reports';
 import { Metrics } from '../../components/reports/Metrics';
@@ -67,9 +68,10 @@ export function ReportsTab() {
           onPress={() => setPicking(true)}
         />
       </ChipRow>
-      <Text tone="muted">
-        {[formatDayRange({ from, to }), canDispatch(me) ? 'All workers' : 'Your tasks', synced].join(' · ')}
-      </Text>
+      <View>
+        <Text variant="heading">{formatDayRange({ from, to })}</Text>
+        <Text tone="muted">{`${canDispatch(me) ? 'All workers' : 'Your tasks'} · ${synced}`}</Text>
+      </View>
       {loading && <Loading />}
       {report.tasks > 0 && (
         <>

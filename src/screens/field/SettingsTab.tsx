@@ -28,7 +28,6 @@ export function SettingsTab() {
         </View>
       </Card>
       <SyncCard />
-      <TrackingSwitch />
       <View style={styles.menu}>
         <MenuRow
           icon="account-circle-outline"
@@ -36,6 +35,13 @@ export function SettingsTab() {
           subtitle="Your details and password"
           onPress={() => navigation.navigate('Profile')}
         />
+        <MenuRow
+          icon="download"
+          title="Offline areas"
+          subtitle="Maps for places with no signal"
+          onPress={() => navigation.navigate('OfflineAreas')}
+        />
+        <TrackingSwitch />
       </View>
       {canAdminister(me) && (
         <View style={styles.menu}>

@@ -23,7 +23,7 @@ export interface Column {
   items?: Map<string, string>;
 }
 
-const fold = (text: string) => text.trim().toLowerCase();
+const fold = (text: string) => text.normalize('NFKC').trim().toLowerCase();
 
 function newColumn(property: string, type: AttributeDef['type']): Column {
   const label = nameSchema.safeParse(property).data;

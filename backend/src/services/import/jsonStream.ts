@@ -21,11 +21,11 @@ const MEMBERS = ['type', 'crs', 'id', 'geometry', 'properties'];
 const NOT_JSON = 'The file is not GeoJSON: it is not complete, valid JSON.';
 const NOT_UTF8 = 'The file is not UTF-8 text. Save it as GeoJSON with the UTF-8 encoding.';
 
-function orRefuse<Result>(message: string, step: () => Result): Result {
+function orRefuse<Result>(message: () => string, step: () => Result): Result {
   try {
     return step();
   } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal('invalid', message);
+    throw error instanceof Refusal ? error : new Refusal('invalid', message());
   }
 }
 
@@ -44,11 +44,16 @@ export async function* streamFeatures(
     keepStack: false,
   });
   const features: unknown[] = [];
-  let [depth, bytes, bytesAtFeature] = [0, 0, 0];
+  let [depth, bytes, bytesAtFeature, count] = [0, 0, 0, 0];
+  const notJson = () =>
+    `${NOT_JSON} ${count > 0 ? `The fault comes after feature no. ${count}: look` : 'Look'} for NaN, a comment, a stray comma or a missing end.`;
 
   parser.onValue = ({ key, value, stack }) => {
     if (stack.length === 1) members[String(key)] = value;
-    else features.push(value);
+    else {
+      features.push(value);
+      count += 1;
+    }
   };
   tokenizer.onToken = (token) => {
     depth += NESTING[token.token] ?? 0;
@@ -60,8 +65,11 @@ export async function* streamFeatures(
   for await (const chunk of chunks) {
     bytes += chunk.length;
     if (bytes > IMPORT_BYTES) throw new Refusal('too_large', IMPORT_LIMIT_TEXT);
-    const text = orRefuse(NOT_UTF8, () => decoder.decode(chunk, { stream: true }));
-    orRefuse(NOT_JSON, () => tokenizer.write(text));
+    const text = orRefuse(
+      () => NOT_UTF8,
+      () => decoder.decode(chunk, { stream: true }),
+    );
+    orRefuse(notJson, () => tokenizer.write(text));
     if (features.length > 0) bytesAtFeature = bytes;
     demand(
       bytes - bytesAtFeature <= IMPORT_LIMITS.featureMegabytes * 1024 * 1024,
@@ -70,6 +78,6 @@ export async function* streamFeatures(
     yield features.splice(0);
   }
   demand(bytes > 0, 'The file is empty.');
-  orRefuse(NOT_JSON, () => tokenizer.end());
-  demand(parser.isEnded, NOT_JSON);
+  orRefuse(notJson, () => tokenizer.end());
+  demand(parser.isEnded, notJson());
 }

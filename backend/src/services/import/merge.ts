@@ -6,6 +6,7 @@ import {
   isFilled,
   mergeChanges,
   metresBetween,
+  sameValue,
   type ImportIds,
   type Layer,
   type LayerObject,
@@ -66,18 +67,15 @@ function valuesOf(feature: Feature, { layer, columns }: Mapping): Values | strin
 }
 
 /** The first feature that has an object's id but may be another thing: two exports both count 1, 2, 3. */
-export async function firstStranger(
-  db: Db,
-  batch: Keyed[],
-  mapping: Mapping,
-): Promise<Feature | undefined> {
+export async function firstStranger(db: Db, batch: Keyed[], mapping: Mapping): Promise<Feature | undefined> {
   const numbered = batch.filter(({ id = '' }) => /^\d+$/.test(id));
   const ids = numbered.map((feature) => mapping.identities.idOf(feature));
   const known = await storedById(db, ids);
   return numbered.find((feature, at) => {
     const stored = known.get(ids[at]);
     const values = stored && valuesOf(feature, mapping);
-    if (!stored || typeof values !== 'object') return false;
+    if (!stored || typeof values !== 'object' || sameValue(stored.record.geometry, feature.geometry))
+      return false;
     const { geometry, attributes } = compare(stored, feature, values, mapping.columns).applied;
     return (
       geometry &&
@@ -115,7 +113,8 @@ function outcomeOf(
     };
     return { place, result: 'loaded', keptEdits: 0, record };
   }
-  if (stored.record.deleted) return { place, result: 'alreadyLoaded', keptEdits: 0 };
+  const same = sameValue(stored.record.geometry, geometry) && sameValue(stored.record.attributes, values);
+  if (same || stored.record.deleted) return { place, result: 'alreadyLoaded', keptEdits: 0 };
   const { judge, applied, lost, differs } = compare(stored, feature, values, columns);
   if (!differs) return { place, result: 'alreadyLoaded', keptEdits: lost.length };
   const record = { ...mergeChanges(stored.record, applied), version: stored.record.version + 1, updatedAt };

@@ -45,11 +45,11 @@ export class Spool {
   /** A batch holds neighbouring ids, so that its commit rewrites a few pages of the database's index and not hundreds. */
   async *batches(): AsyncGenerator<Keyed[]> {
     this.slots.sort((a, b) => a.rank - b.rank);
-    for (let next = 0; next < this.slots.length; ) {
+    for (let next = 0; next < this.slots.length;) {
       // SQLite's queries never yield, so this is when other requests get their turn.
       await setImmediate();
       const batch: Keyed[] = [];
-      for (let bytes = 0; next < this.slots.length && batch.length < BATCH.features && bytes < BATCH.bytes; ) {
+      for (let bytes = 0; next < this.slots.length && batch.length < BATCH.features && bytes < BATCH.bytes;) {
         const slot = this.slots[next++]!;
         batch.push(this.read(slot));
         bytes += slot.length;
