@@ -75,6 +75,9 @@ test('every tab follows a sign-out and the next sign-in, and none writes after t
 }) => {
   await crew.addTask();
   const first = await open(crew.worker);
+  // As on a server with plain HTTP. The other tests of several tabs have locks.
+  await first.context().addInitScript(() => delete Navigator.prototype.locks);
+  await first.reload();
   const second = await first.context().newPage();
   await second.goto('/settings/profile');
   await expect(shown(second, 'wes@example.org')).toBeVisible();
@@ -95,8 +98,11 @@ test('a block wipes the browser and tells every tab', async ({ open, crew, serve
   const first = await open(crew.worker);
   await expect(shown(first, 'Inspect hydrant')).toBeVisible();
   const second = await first.context().newPage();
-  await accounts(server, crew).setBlocked(crew.worker);
   await second.goto('/');
+  await expect(shown(second, 'Inspect hydrant')).toBeVisible();
+  await accounts(server, crew).setBlocked(crew.worker);
+  // Coming back to a tab makes it sync.
+  await second.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   for (const page of [first, second]) await expect(shown(page, MESSAGES.blocked)).toBeVisible();
   await expect.poll(() => storedIn(first)).toEqual([]);
 });
@@ -116,7 +122,7 @@ test('field case 17: a colleague’s link in a new tab asks before unsent work g
   const second = await first.context().newPage();
   await second.goto((await accounts(server, crew).linkFor(crew.worker2)).url);
   await button(second, 'Continue here').click();
-  await expect(shown(second, /^1 unsent item will be erased/)).toBeVisible();
+  await expect(second.getByRole('dialog')).toContainText('1 unsent item will be erased');
   await expectAccessible(second);
   await button(second, 'Erase and sign out').click();
   for (const page of [first, second]) await expect(shown(page, MESSAGES.noTasks)).toBeVisible();

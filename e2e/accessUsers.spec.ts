@@ -24,7 +24,7 @@ test('an administrator adds a worker, whose link takes them to their tasks', asy
 
   await button(page, 'Create personal link').click();
   await expect(page.getByRole('img', { name: 'QR code of the personal link' })).toBeVisible();
-  await expect(shown(page, /^Works once, until /)).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText('Works once, until');
   await expectAccessible(page);
   await button(page, 'Copy link').click();
   await expect(button(page, 'Copied')).toBeVisible();
@@ -49,7 +49,7 @@ test('an administrator sets a password, and is warned before each way of ending 
   await button(page, 'Set password').click();
   await page.getByLabel('New password').fill('short');
   await button(page, 'Save password').click();
-  await expect(shown(page, 'The password must be at least 8 characters.')).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText('The password must be at least 8 characters.');
   await expectAccessible(page);
   await page.getByLabel('New password').fill('a new secret');
   await button(page, 'Save password').click();

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
 import * as Linking from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 import { MESSAGES } from '../../domain';
@@ -122,6 +123,12 @@ test('a link whose token could not be stored is not lost', async () => {
   SecureStore.keychain.locked = false;
   await press('Try the link again');
   await expectHomeOf(world.worker);
+});
+
+test('a build with no server address says so', async () => {
+  Constants.expoConfig.extra.apiUrl = undefined;
+  launch();
+  expect(await screen.findByText(/^This build has no server address/)).toBeTruthy();
 });
 
 test('the sign-in form names what is missing or wrong, and keeps the email', async () => {

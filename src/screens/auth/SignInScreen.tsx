@@ -3,6 +3,7 @@ import type { TextInput } from 'react-native';
 import { MESSAGES } from '../../../domain';
 import { Button, Callout, Loading, Text, TextField } from '../../components/ui';
 import { signInWithLink, signInWithPassword, useAttempt } from '../../hooks/signIn';
+import { serverUrl } from '../../services/device/serverUrl';
 import { readNotice, useSessionStore } from '../../store/session';
 import { AuthFrame } from './AuthFrame';
 
@@ -100,6 +101,12 @@ export function SignInScreen() {
           action={retry ? { label: 'Try the link again', onPress: retry } : undefined}
         />
       ) : null}
+      {!serverUrl() && (
+        <Callout
+          kind="error"
+          message="This build has no server address. Build it again with FIELD_SURVEY_API_URL set."
+        />
+      )}
       {loss ? <Callout kind="warning" message={loss} /> : null}
       {byLink ? <LinkSignIn busy={!!busy} /> : <PasswordSignIn busy={!!busy} />}
       <Button
