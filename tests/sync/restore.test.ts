@@ -1,5 +1,6 @@
 import fs from 'node:fs';
-import { addPhoto, photoBytes } from '../support/memoryDevice';
+import { addPhoto, memoryStorage, openDevice, photoBytes } from '../support/memoryDevice';
+import { memoryBrowser } from '../support/memoryTabs';
 import { deviceWithTask, reopen } from '../support/syncedDevice';
 import { testWorld } from '../support/testWorld';
 
@@ -77,4 +78,29 @@ test('a plain restart resets nothing and calls nothing lost', async () => {
   await engine.syncNow();
   expect(shown()).toBe(held);
   expect([states(), (await world.worker.pull(cursor)).reset]).toEqual([['sent'], false]);
+});
+
+test("one tab's confirmation, stored late, does not hide the conflict that the other met after a restore", async () => {
+  const [task, storage, messages] = [await world.addTask(), memoryStorage(), []];
+  const browser = memoryBrowser({ post: (deliver) => messages.push(deliver) });
+  const openTab = () =>
+    openDevice(world.server, world.dispatcher, { storage, peers: browser.openTab(storage) });
+  const restore = await backUp();
+  const one = await openTab();
+  await one.writes.update('task', task, { title: 'Mine' });
+  storage.full = true;
+  await one.engine.push();
+  await restore();
+  await world.admin.update('task', task, { title: 'Theirs' });
+  const two = await openTab();
+  await two.engine.push();
+
+  storage.full = false;
+  for (const { engine } of [one, two, one]) {
+    await engine.syncNow();
+    for (const deliver of messages.splice(0)) deliver();
+    await new Promise(setImmediate);
+  }
+  for (const { engine } of [one, two, await openTab()])
+    expect(engine.status.entries).toMatchObject([{ state: 'overridden', lostFields: ['title'] }]);
 });

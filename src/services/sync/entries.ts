@@ -54,6 +54,15 @@ export const byOrder = (a: Entry, b: Entry): number => a.order - b.order || (a.k
 /** Work that did not go through as it was made, which stays readable until it is dismissed. */
 export const isNotice = (entry: Entry): boolean => entry.state !== 'waiting' && entry.state !== 'sent';
 
+/**
+ * Whether `known` must stand against another tab's word on the same item. An answer beats none, and
+ * a notice beats a confirmation: two tabs hear different answers only when a restore undid the first.
+ */
+export function outranks(known: Entry, other: Entry): boolean {
+  if (known.order !== other.order || isWaiting(known)) return false;
+  return isWaiting(other) || (isNotice(known) && other.state === 'sent' && !other.lostFields);
+}
+
 /** Work that exists on this device alone. */
 export const isOnlyHere = (entry: Entry): boolean => entry.state !== 'sent' && entry.state !== 'overridden';
 

@@ -1,4 +1,4 @@
-import { byOrder, isWaiting, type Entry } from './entries';
+import { byOrder, isWaiting, outranks, type Entry } from './entries';
 import { Signal } from './flow';
 import { STORAGE_FORMAT, type KeyValueStore, type Peers } from './ports';
 import { parseStored } from './storage';
@@ -70,11 +70,13 @@ export class Outbox {
     const changes = new Map<string, Entry | undefined>();
     let unreadable = 0;
     keys.forEach((key, index) => {
-      if (texts[index] === JSON.stringify(held[index])) return;
-      const entry = parseStored<Entry>(texts[index]);
-      if (texts[index] != null && !isEntry(entry)) unreadable++;
+      const [known, text] = [held[index], texts[index]];
       // What this tab wrote during the read is newer than what was read.
-      else if (held[index] === this.byKey.get(key) && !this.knowsAnswer(entry)) changes.set(key, entry);
+      if (known !== this.byKey.get(key) || text === JSON.stringify(known)) return;
+      const entry = parseStored<Entry>(text);
+      if (text != null && !isEntry(entry)) unreadable++;
+      else if (known && entry && outranks(known, entry)) this.unsaved.add(known);
+      else changes.set(key, entry);
     });
     this.apply(changes);
     return unreadable;
@@ -95,8 +97,10 @@ export class Outbox {
     });
   }
 
-  /** Stores the outcomes for which there was no room. */
+  /** Stores the outcomes for which there was no room, or which another tab wrote over. */
   async saveLate(): Promise<void> {
+    if (this.unsaved.size === 0) return;
+    if (this.peers) await this.reload([...this.unsaved].map(({ key }) => key));
     for (const entry of [...this.unsaved]) {
       this.unsaved.delete(entry);
       if (this.byKey.get(entry.key) === entry && !isWaiting(entry)) await this.saveOutcome(entry);
@@ -107,12 +111,6 @@ export class Outbox {
     await this.storage.remove(entries.map(({ key }) => PREFIX + key));
     this.apply(new Map(entries.map(({ key }) => [key, undefined])));
     for (const { key } of entries) this.peers?.announce(key);
-  }
-
-  /** Whether `stored` still waits only because its answer could not be written. */
-  private knowsAnswer(stored: Entry | undefined): boolean {
-    const held = stored && this.byKey.get(stored.key);
-    return !!held && isWaiting(stored) && !isWaiting(held) && held.order === stored.order;
   }
 
   private apply(changes: Map<string, Entry | undefined>): void {

@@ -1,7 +1,7 @@
 import { isFinalAnswer, outboxReplySchema, retryDelayMs } from '../../../domain';
 import { messageOf } from '../api';
 import type { Context } from './context';
-import { captureOf, isWaiting, type Entry } from './entries';
+import { captureOf, isWaiting, outranks, type Entry } from './entries';
 import { Signal, coalesced } from './flow';
 
 /** Sends the outbox in order, one item at a time. An item leaves the head only with a final answer. */
@@ -66,7 +66,7 @@ export class Pusher {
     const next: Entry = { ...entry, attempts: entry.attempts + 1, problem: undefined, ...outcome };
     // Where tabs cannot take turns, another may have stored the answer meanwhile.
     const current = outbox.get(entry.key);
-    const open = current?.order === entry.order && isWaiting(current);
+    const open = current?.order === entry.order && (isWaiting(current) || outranks(next, current));
     if (open) await outbox.saveOutcome(next);
     overlay.setUploading(undefined);
     report({ sending: null });
