@@ -12,6 +12,7 @@ import {
   setAirplaneMode,
   type,
 } from '../support/native/phone';
+import { withStorageFull } from '../support/native/taskScreens';
 
 const world = phoneWorld();
 const objectOnServer = async () => (await world.dispatcher.pull()).objects[0];
@@ -98,6 +99,29 @@ test('the editor refuses a bad form, and loses only the attribute that someone e
   const card = await mapCard();
   await card.findByText('200');
   expect(card.getByRole('heading', { name: 'North valve' })).toBeTruthy();
+});
+
+test('a save that the device cannot store is shown, and can be made again', async () => {
+  await (await addValves(world.admin)).add('Main valve');
+  await editFromMap(world.worker);
+  await type(/^Bore/, '150');
+  await withStorageFull(async () => {
+    await press('Save');
+    await screen.findByText(/^Not saved/);
+  });
+  await press('Save');
+  await waitFor(async () => expect((await objectOnServer()).attributes.bore).toBe(150));
+});
+
+test('a role that may not edit the layer can only read the object of a Data Objects field', async () => {
+  const { layer, add } = await addValves(world.admin, { editableRoles: [] });
+  const [valve, def] = [await add('Main valve'), await addObjectsField(world.admin, layer)];
+  await world.addTask({ status: 'inProgress', fields: [{ defId: def.id, value: [valve.id] }] });
+  await launchAs(world.worker);
+  await press(/^Inspect hydrant/);
+  await press(/^Main valve/);
+  await screen.findByText(/can view the objects of this layer, but not edit/);
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });
 
 test('an administrator deletes an object, and it leaves the map', async () => {
