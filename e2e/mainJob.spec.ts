@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { SITE } from '../tests/support/crew';
 import { DESK, ON_SITE, button, expect, openTab, shown, test } from './support/fixtures';
+import { drawnIds } from './support/map';
 
 const TITLE = 'Flush hydrant 12';
 const row = (page, title = TITLE) => button(page, new RegExp(`^${title}`));
@@ -60,7 +61,7 @@ test('acceptance checks 3, 4 and 5: a task is sent, completed offline with a geo
   ).not.toHaveJSProperty('naturalWidth', 0);
   await office.goto('/');
   await openTab(office, 'Map');
-  await expect(office.locator(`[data-drawn~="${media[0].id}"]`).last()).toBeVisible();
+  await expect.poll(() => drawnIds(office)).toContain(media[0].id);
 });
 
 test('acceptance check 6: a photo without location permission is saved and marked', async ({

@@ -47,7 +47,7 @@ test('layers and pins are drawn while the style hangs, and the base map joins th
 
 test("layers, pins and Mapbox's credits are drawn when every tile fails", async ({ open, crew, tiles }) => {
   // The tiles are only credited to Mapbox: they are asked of the loopback server.
-  tiles.style = tiles.styleWith({ ...tiles.tileJson, attribution: '© Mapbox' });
+  tiles.style.sources.base.attribution = '© Mapbox';
   tiles.onTile = () => 503;
   const { page, ids } = await openMapWithWork(open, crew);
   await expect.poll(() => drawnIds(page)).toEqual(ids);

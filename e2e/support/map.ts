@@ -5,8 +5,7 @@ const topMap = (page) => page.getByTestId('map').filter({ visible: true }).last(
 /** The features that the top map has rendered in its view: `{ source, id, kind, color, coordinates }`. */
 export const drawn = (page) =>
   topMap(page).evaluate(({ map }) =>
-    map
-      .queryRenderedFeatures()
+    (map?.queryRenderedFeatures() ?? [])
       .filter(({ layer }) => !/-(eye|halo)$/.test(layer.id))
       .map(({ source, properties, geometry }) => ({
         source,

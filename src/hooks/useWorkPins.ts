@@ -6,19 +6,18 @@ import { useList, useRecords } from './workspace';
 
 /** What the map pins for these tasks. A task with no location of its own stands at its Service Object. */
 export function useWorkPins(given: readonly Task[]) {
+  // The selector runs at every change of the sync status, so it gets only the tasks that need it.
+  const unplaced = useMemo(() => given.filter((task) => !task.location && task.serviceObjectId), [given]);
   const objects = useRecords(
-    useShallow((records) => given.map((task) => records.get('object', task.serviceObjectId))),
+    useShallow((records) => unplaced.map((task) => records.get('object', task.serviceObjectId))),
   );
-  const tasks = useMemo(
-    () =>
-      given.map((task, at) => {
-        const object = objects[at];
-        return task.location || !object || object.deleted
-          ? task
-          : { ...task, location: centreOf(object.geometry) };
-      }),
-    [given, objects],
-  );
+  const tasks = useMemo(() => {
+    const objectOf = new Map(unplaced.map((task, at) => [task, objects[at]]));
+    return given.map((task) => {
+      const object = objectOf.get(task);
+      return object && !object.deleted ? { ...task, location: centreOf(object.geometry) } : task;
+    });
+  }, [given, unplaced, objects]);
 
   const allMedia = useRecords((records) => records.all('media'));
   const media = useMemo(() => {

@@ -71,11 +71,6 @@ export function MapCanvas(props: MapCanvasProps) {
     // After the style has loaded an error is a missing tile, which hides nothing of ours.
     map.on('error', () => drawn.current || onFailed());
     map.on('moveend', reportBounds);
-    map.on('idle', () => {
-      const layers = tappableLayerIds(drawn.current?.filter(({ kind }) => kind !== 'object') ?? []);
-      const pins = map.queryRenderedFeatures({ layers });
-      element.dataset.drawn = [...new Set(pins.map(({ properties }) => properties.id))].join(' ');
-    });
     map.on('click', ({ lngLat }) => press(lngLat));
     // The arrow keys move the map, and Enter taps its middle.
     map.getCanvas().addEventListener('keydown', ({ key }) => key === 'Enter' && press(map.getCenter()));
