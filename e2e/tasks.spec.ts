@@ -4,6 +4,9 @@ const row = (page, title = 'Inspect hydrant') => button(page, new RegExp(`^${tit
 const input = (page, name) => page.getByRole('textbox', { name, exact: true });
 const officeTask = async (crew) => (await crew.dispatcher.pull()).tasks[0];
 
+const mayUnload = (page) =>
+  page.evaluate(() => window.dispatchEvent(new Event('beforeunload', { cancelable: true })));
+
 async function addFields(crew, ...defs) {
   const fields = [];
   for (const def of defs) fields.push({ defId: (await crew.admin.create('fieldDef', def)).id });
@@ -27,10 +30,15 @@ test('on a small phone a blocked Complete scrolls to the missing field, and typi
   await button(phone, 'Complete').click();
   await expect(shown(phone, 'Fill this in to complete the task.')).toBeInViewport({ ratio: 1 });
   await expect(input(phone, 'Seal')).toBeInViewport({ ratio: 1 });
+  const bottomOf = (locator) => locator.boundingBox().then(({ y, height }) => y + height);
+  const { y: buttonTop } = await button(phone, 'Complete').boundingBox();
+  await expect.poll(() => bottomOf(phone.getByTestId('toast'))).toBeLessThan(buttonTop);
   await phone.getByTestId('toast').click();
   await expectAccessible(phone);
 
   await input(phone, 'Seal').pressSequentially('A-4471');
+  // Until the last key is stored, the browser would ask before it reloads.
+  await expect.poll(() => mayUnload(phone)).toBe(true);
   await phone.reload();
   await expect(input(phone, 'Seal')).toHaveValue('A-4471');
   await expect.poll(async () => (await officeTask(crew)).fields.at(-1).value).toBe('A-4471');
@@ -118,6 +126,7 @@ test('the editor asks before typed text is lost, and what it saves offline waits
   await office.goBack();
   await button(office, 'Keep editing').click();
   await expect(input(office, 'Title')).toHaveValue('Flush hydrant');
+  expect(await mayUnload(office)).toBe(false);
 
   await office.context().setOffline(true);
   await button(office, 'Save').click();

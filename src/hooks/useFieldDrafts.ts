@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import type { CustomFieldValue, FieldValue, Task } from '../../domain';
 import { toast } from '../components/ui';
 import { typingOf, type Draft } from '../services/typing';
+import { useUnloadGuard } from './useUnloadGuard';
 import { useEngine, useSyncStatus } from './workspace';
 
 const TYPING_PAUSE_MS = 2_000;
@@ -49,6 +50,7 @@ export function useFieldDrafts(task: Task) {
 export function useDraftRecovery(): void {
   const typing = typingOf(useEngine());
   const loaded = useSyncStatus((status) => status.loaded === 'all');
+  useUnloadGuard(() => typing.storing);
 
   useEffect(() => {
     if (loaded) void typing.commit();

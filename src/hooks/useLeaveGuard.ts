@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
-import { Platform } from 'react-native';
+import { useRef } from 'react';
 import { confirm } from '../components/ui';
+import { useUnloadGuard } from './useUnloadGuard';
 
 /** Asks before a form with unsaved input is left. Call the returned function to leave after saving. */
 export function useLeaveGuard(unsaved: boolean): () => void {
@@ -21,13 +21,7 @@ export function useLeaveGuard(unsaved: boolean): () => void {
     if (leave) navigation.dispatch(data.action);
   });
 
-  // Closing or reloading a browser tab passes the navigator by.
-  useEffect(() => {
-    if (!unsaved || Platform.OS !== 'web') return;
-    const ask = (event: Event) => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [unsaved]);
+  useUnloadGuard(() => unsaved && !saved.current);
 
   return () => {
     saved.current = true;

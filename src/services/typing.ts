@@ -66,6 +66,11 @@ export class Typing {
     await this.store();
   });
 
+  /** Whether a keystroke has yet to reach the disk. */
+  get storing(): boolean {
+    return this.unstored.size > 0;
+  }
+
   draftsOf(taskId: string): Draft[] {
     return [...this.drafts.values()].filter((draft) => draft.taskId === taskId);
   }
@@ -89,13 +94,16 @@ export class Typing {
   private readonly store = coalesced(async () => {
     const { storage } = this.engine;
     for (const key of [...this.unstored]) {
-      this.unstored.delete(key);
       const draft = this.drafts.get(key);
       const write = draft
         ? storage.set(key, JSON.stringify({ ...draft, failure: undefined }))
         : storage.remove([key]);
       // With storage full the commit fails too, and that failure is the one shown.
-      await write.catch(() => this.unstored.add(key));
+      const stored = await write.then(
+        () => true,
+        () => false,
+      );
+      if (stored && this.drafts.get(key) === draft) this.unstored.delete(key);
     }
   });
 

@@ -62,3 +62,18 @@ test('offline work is counted, and what the dispatcher overrode stays readable',
   await press('Dismiss');
   await gone('Road closed');
 });
+
+test('the steps that one cancellation overrode are dismissed together', async () => {
+  const task = await world.addTask();
+  await openTaskAs(world.worker);
+  await setAirplaneMode(true);
+  await press('Accept');
+  await press('Start');
+  await statusIs('In progress');
+  await press('Offline, 1 pending upload');
+  await screen.findByText('2 saved changes, sent in this order');
+  await world.dispatcher.update('task', task, { status: 'cancelled' });
+  await setAirplaneMode(false);
+  await press('Dismiss 2 overridden changes');
+  await screen.findByText('Nothing is waiting.');
+});

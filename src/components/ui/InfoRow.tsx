@@ -18,13 +18,15 @@ interface Props {
   testID?: string;
 }
 
-/** Text longer than this reads better beneath its label than squeezed beside it. */
+/** A label or value longer than this gets the row's whole width. */
 const SHORT_TEXT = 32;
 
 export function InfoRow({ label, value, tone, onPress, icon = 'chevron-right', last, testID }: Props) {
   const isText = typeof value === 'string' || typeof value === 'number';
   const stacked =
-    !onPress && typeof value === 'string' && (value.length > SHORT_TEXT || value.includes('\n'));
+    !onPress &&
+    typeof value === 'string' &&
+    (Math.max(label.length, value.length) > SHORT_TEXT || value.includes('\n'));
   const row = [styles.row, stacked && styles.stacked, !last && styles.ruled];
   const content = (
     <>
@@ -34,7 +36,7 @@ export function InfoRow({ label, value, tone, onPress, icon = 'chevron-right', l
       <View style={!stacked && styles.value}>
         {isText ? (
           <Text
-            variant={stacked || tone === 'muted' ? 'body' : 'label'}
+            variant={(stacked && String(value).length > SHORT_TEXT) || tone === 'muted' ? 'body' : 'label'}
             tone={tone ?? (onPress ? 'primary' : 'default')}
             selectable={!onPress}
             style={!stacked && styles.text}

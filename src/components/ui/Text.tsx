@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { colors, typography } from '../../theme';
 
 const TONES = {
@@ -24,8 +24,17 @@ export function Text({ variant = 'body', tone = 'default', color, center, style,
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[typography[variant], { color: color ?? TONES[tone] }, center && { textAlign: 'center' }, style]}
+      style={[
+        styles.text,
+        typography[variant],
+        { color: color ?? TONES[tone] },
+        center && { textAlign: 'center' },
+        style,
+      ]}
       {...rest}
     />
   );
 }
+
+// In a browser, a long word would otherwise push its neighbours out of a row.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });

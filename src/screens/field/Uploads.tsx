@@ -1,25 +1,27 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DismissOverridden } from '../../components/sync/DismissOverridden';
 import { EntryCard } from '../../components/sync/EntryCard';
 import { SyncCard } from '../../components/sync/SyncCard';
 import { EmptyState, Page, Text } from '../../components/ui';
 import { useSyncStatus } from '../../hooks/workspace';
 import { isNotice, isWaiting, type Entry } from '../../services/sync';
 import { space } from '../../theme';
+import { formatCount } from '../../utils/format';
 
 const under = (heading: string, entries: Entry[]) => (entries.length > 0 ? [heading, ...entries] : []);
 
 /** What waits to be sent, and what did not go through as it was made. */
 export function Uploads() {
   const entries = useSyncStatus((status) => status.entries);
-  const items = useMemo(
-    () => [
+  const items = useMemo(() => {
+    const waiting = entries.filter(isWaiting);
+    return [
       ...under('To review', entries.filter(isNotice)),
-      ...under('Saved on this device, sent in this order', entries.filter(isWaiting)),
-    ],
-    [entries],
-  );
+      ...under(`${formatCount(waiting.length, 'saved change')}, sent in this order`, waiting),
+    ];
+  }, [entries]);
   return (
     <Page scroll={false}>
       <FlashList
@@ -31,6 +33,7 @@ export function Uploads() {
         ListHeaderComponent={
           <View style={styles.summary}>
             <SyncCard />
+            <DismissOverridden />
           </View>
         }
         ListEmptyComponent={
@@ -56,6 +59,6 @@ export function Uploads() {
 
 const styles = StyleSheet.create({
   list: { paddingBottom: space.lg },
-  summary: { padding: space.md },
+  summary: { padding: space.md, gap: space.sm },
   heading: { paddingHorizontal: space.md, paddingVertical: space.sm },
 });
