@@ -30,7 +30,17 @@ export function rowFinder(
     if (first?.type === 'number') return typeof value === 'number' ? value : Infinity;
     return (first?.type === 'date' ? value : first && naturalKey(textOf(object, first))) || LAST;
   });
-  const wordsOf = perObject((object) => searchKey(columns.map((column) => textOf(object, column)).join(' ')));
+  // Dates and choices repeat, and spelling one out costs far more than looking it up.
+  const readers = columns.map((column) => {
+    const texts = new Map<unknown, string>();
+    return (object: LayerObject) => {
+      if (column.type === 'text') return textOf(object, column);
+      const value = object.attributes[column.key];
+      if (!texts.has(value)) texts.set(value, textOf(object, column));
+      return texts.get(value);
+    };
+  });
+  const wordsOf = perObject((object) => searchKey(readers.map((read) => read(object)).join(' ')));
   return {
     sorted: (objects: readonly LayerObject[]): LayerObject[] =>
       objects

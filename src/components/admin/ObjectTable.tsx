@@ -4,7 +4,7 @@ import type { AttributeDef, LayerObject } from '../../../domain';
 import { colors, sizes, space } from '../../theme';
 import { Text, Touchable } from '../ui';
 
-const COLUMN_WIDTH = 132;
+const COLUMN_WIDTH = 152;
 
 interface Props {
   columns: readonly AttributeDef[];
@@ -68,8 +68,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: space.sm,
     backgroundColor: colors.surface,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.border,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
   },
   head: { backgroundColor: colors.primaryPale },
   cell: { flex: 1, minWidth: 0, paddingHorizontal: space.sm, paddingVertical: space.xs },
