@@ -27,8 +27,21 @@ self.addEventListener('activate', (event) => {
   event.waitUntil(tidy());
 });
 
-async function openPage(request) {
-  const fresh = fetch(request);
+/** The browser may install a new release's worker late, so the page last seen is kept now, after its bundles. */
+async function keepIfNewer(reply) {
+  if (!reply.ok || !reply.headers.get('Content-Type')?.includes('text/html')) return;
+  const page = reply.clone();
+  const [text, cache] = await Promise.all([page.clone().text(), caches.open(CACHE)]);
+  // A Wi-Fi login page names no bundle.
+  const bundles = text.match(/(?<=")\/_expo\/[^"]+/g);
+  if (!bundles || text === (await (await cache.match(PAGE, { ignoreVary: true }))?.text())) return;
+  await cache.addAll([...new Set(bundles)]);
+  await cache.put(PAGE, page);
+}
+
+async function openPage(event) {
+  const fresh = fetch(event.request);
+  event.waitUntil(fresh.then(keepIfNewer).catch(() => undefined));
   const kept = await caches.match(PAGE, { cacheName: CACHE, ignoreVary: true });
   if (!kept) return fresh;
   const late = new Promise((resolve) => setTimeout(resolve, PATIENCE_MS, kept));
@@ -45,7 +58,7 @@ self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { origin, pathname } = new URL(request.url);
   if (request.method !== 'GET' || origin !== self.location.origin) return;
-  if (request.mode === 'navigate') event.respondWith(openPage(request));
+  if (request.mode === 'navigate') event.respondWith(openPage(event));
   else if (FILES.includes(pathname) || /^\/(_expo|assets)\//.test(pathname))
     event.respondWith(openFile(request));
 });
