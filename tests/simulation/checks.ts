@@ -79,10 +79,12 @@ async function answerTo({ db }, id) {
 async function checkWrite(world, write, view) {
   const entry = write.device.apps[0].engine.status.entries.find(({ key }) => key === write.key);
   const state = entry?.state ?? 'forgotten';
-  // One tab may resend an item just as the other finds that a restore undid it. Its notice is then needless.
-  const resent = state === 'lost' && write.device.browser && (await answerTo(world.office, write.key));
+  // After a restore one tab may resend an item with success, which makes the other's notice needless.
+  const resent = world.restored && write.device.browser && (await answerTo(world.office, write.key));
   const kept = (state === 'refused' || state === 'lost') && !resent;
-  Object.assign(write, { state, lostFields: resent ? resent.fields : entry?.lostFields });
+  const stillLost = (path) => !resent || resent.fields?.includes(path);
+  const lostFields = state === 'lost' ? resent?.fields : entry?.lostFields?.filter(stillLost);
+  Object.assign(write, { state, lostFields });
   if (write.entity === 'media') return checkPhoto(world, write, view, kept);
   const record = view[write.entity].get(write.id);
   if (write.action === 'create')
