@@ -17,6 +17,26 @@ afterEach(() => server.close());
 
 const administer = (statement) => onServer(process.env.TEST_DATABASE_URL, statement);
 
+async function holdWriteLock() {
+  const holder = new Client({ connectionString: url });
+  await holder.connect();
+  await holder.query('begin; update installation set seq = seq');
+  return holder;
+}
+
+test('pulls go on while many writes wait behind a long one', async () => {
+  const { dispatcher, worker } = server.crew;
+  const holder = await holdWriteLock();
+  const writes = Array.from({ length: 30 }, () => dispatcher.http.post('/outbox', newTaskItem(worker.id)));
+  try {
+    for (let pull = 0; pull < 5; pull++) expect((await worker.pull()).tasks).toEqual([]);
+  } finally {
+    await holder.end();
+  }
+  await Promise.all(writes);
+  expect((await worker.pull()).tasks).toHaveLength(30);
+});
+
 test('while the database is away the server answers 503 and stays up, and then goes on', async () => {
   const { dispatcher, worker } = server.crew;
   const name = new URL(url).pathname.slice(1);
@@ -24,9 +44,7 @@ test('while the database is away the server answers 503 and stays up, and then g
   const item = newTaskItem(worker.id);
 
   // Holding the write lock keeps the server's write in flight while its connection is cut.
-  const holder = new Client({ connectionString: url });
-  await holder.connect();
-  await holder.query('begin; update installation set seq = seq');
+  const holder = await holdWriteLock();
   const writing = dispatcher.http.post('/outbox', item);
   while ((await administer(`select ${connections} and wait_event_type = 'Lock'`)).rowCount === 0)
     await sleep(20);
