@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { reloadAppAsync } from 'expo';
 import { Paths, files } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
@@ -6,6 +7,7 @@ import * as Picker from 'expo-image-picker';
 import * as Location from 'expo-location';
 import { createVideoPlayer } from 'expo-video';
 import { randomUUID } from 'node:crypto';
+import { Platform } from 'react-native';
 import { createApi } from '../../src/services/api';
 import { deviceStorage } from '../../src/services/device/storage';
 import { captureMedia, recoverCaptures } from '../../src/services/media/capture';
@@ -24,6 +26,7 @@ const world = testWorld();
 const FURTHER = { lat: SITE.lat + 0.00027, lng: SITE.lng };
 const NOWHERE = { lat: null, lng: null, accuracyM: null };
 const never = () => new Promise(() => {});
+const onAndroid = Platform.OS === 'android';
 let engine, clock, task, photo;
 
 sendFilesByUri();
@@ -124,6 +127,19 @@ describe('position', () => {
     expect(await atOffice()).toMatchObject([NOWHERE]);
   });
 
+  test('a position that the phone knows by the end of the wait is used, though the GPS has not answered', async () => {
+    setGps({ current: never(), last: fixAt(FURTHER, { ageMs: 600_000 }) });
+    setTimeout(() => Location.getLastKnownPositionAsync.mockResolvedValue(fixAt(SITE)), 2_500);
+    await take();
+    expect(await atOffice()).toMatchObject([SITE]);
+  });
+
+  test('a phone whose clock is off gets Android’s fresh fix, and never an old one on iOS', async () => {
+    setGps({ current: fixAt(SITE, { ageMs: 300_000 }) });
+    await take();
+    expect(await atOffice()).toMatchObject([onAndroid ? SITE : NOWHERE]);
+  });
+
   test('an untrusted fix is dropped, and an approximate grant is reported', async () => {
     setGps({ current: fixAt(SITE, { accuracy: -1 }) });
     await take();
@@ -205,6 +221,7 @@ describe('files', () => {
   });
 
   test('a wipe removes files and cached images, also of a capture that is under way', async () => {
+    files.set(`${Paths.cache}/DocumentPicker/customers.geojson`, Buffer.from('{}'));
     await take();
     setGps({ current: fixAt(SITE) });
     ImageManipulator.manipulate.mockImplementationOnce((uri) => {
@@ -239,6 +256,31 @@ describe('recovery', () => {
     expect(await recoverCaptures(engine)).toEqual([]);
     await engine.syncNow();
     expect(await atOffice()).toMatchObject([{ taskId: task.id, ...SITE }]);
+  });
+
+  test('Android’s camera file is found when the picker forgot its request, and no older or empty one', async () => {
+    const leave = (name, bytes) => files.set(`${Paths.cache}/ImagePicker/${name}`, bytes);
+    async function killBehindCamera() {
+      const opened = new Promise((resolve) =>
+        Picker.launchCameraAsync.mockImplementationOnce(() => (resolve(), never())),
+      );
+      void captureMedia(engine, task.id, 'photo');
+      await opened;
+      await restart();
+    }
+    reloadAppAsync.mockClear();
+    leave('older.jpeg', Object.assign(Buffer.from(photo), { modifiedAt: Date.now() - 5_000 }));
+    await killBehindCamera();
+    leave('cancelled.jpeg', Buffer.alloc(0));
+    expect(await recoverCaptures(engine)).toMatchObject([{ problem: expect.stringContaining('again') }]);
+    // The process lived on, so the picker would cancel every later call.
+    expect(reloadAppAsync).toHaveBeenCalledTimes(onAndroid ? 1 : 0);
+
+    await killBehindCamera();
+    leave('taken.jpeg', photo);
+    await recoverCaptures(engine);
+    await engine.syncNow();
+    expect(await atOffice()).toMatchObject(onAndroid ? [{ taskId: task.id }] : []);
   });
 
   test('a photo that could not be queued is kept for another try', async () => {

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 import type { Fix, LocationAccess } from '../media/types';
 
 function fixOf({ coords, timestamp, mocked }: Location.LocationObject): Fix | null {
@@ -21,13 +22,14 @@ export async function askForLocation(): Promise<LocationAccess> {
 }
 
 /** May reject, or never settle. */
-export const currentFix = async (): Promise<Fix | null> =>
-  fixOf(
-    await Location.getCurrentPositionAsync({
-      accuracy: Location.Accuracy.High,
-      mayShowUserSettingsDialog: false,
-    }),
-  );
+export async function currentFix(): Promise<Fix | null> {
+  const position = await Location.getCurrentPositionAsync({
+    accuracy: Location.Accuracy.High,
+    mayShowUserSettingsDialog: false,
+  });
+  // Android's answer is always fresh, but may carry the satellites' time, which the phone's clock can be far from.
+  return fixOf(Platform.OS === 'android' ? { ...position, timestamp: Date.now() } : position);
+}
 
 /** Of any age: it is judged against the moment of capture, not the moment of asking. */
 export async function lastFix(): Promise<Fix | null> {

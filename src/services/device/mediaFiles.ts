@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import type { Media } from '../../../domain';
 
-const LIBRARY_CACHES = ['ImagePicker', 'ImageManipulator'];
+const CAMERA_CACHE = 'ImagePicker';
+const LIBRARY_CACHES = [CAMERA_CACHE, 'ImageManipulator', 'DocumentPicker'];
 
 // Looked up each time: an app update can move the documents folder.
 const folder = () => new Directory(Paths.document, 'media');
@@ -45,3 +47,14 @@ export async function removeAllFiles(): Promise<void> {
 }
 
 export const modifiedAt = (uri: string): number | null => new File(uri).lastModified;
+
+/** The first file of this type that Android's camera has written since then. It starts out empty. */
+export function cameraFileSince(since: number, type: Media['type']): string | undefined {
+  const cache = new Directory(Paths.cache, CAMERA_CACHE);
+  const written = (cache.exists ? cache.list() : []).flatMap((entry) =>
+    entry instanceof File && entry.size > 0 && entry.uri.endsWith('.mp4') === (type === 'video')
+      ? { uri: entry.uri, at: entry.lastModified ?? 0 }
+      : [],
+  );
+  return written.filter(({ at }) => at >= since).sort((a, b) => a.at - b.at)[0]?.uri;
+}

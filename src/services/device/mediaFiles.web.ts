@@ -42,3 +42,6 @@ export async function removeAllFiles(): Promise<void> {
 
 /** A blob address carries no time. */
 export const modifiedAt = (_uri: string): number | null => null;
+
+/** A browser keeps nothing of a pick that the page did not live to see. */
+export const cameraFileSince = (_since: number, _type: string): string | undefined => undefined;

@@ -2,23 +2,15 @@ import * as Location from 'expo-location';
 import { LIMITS, type LatLng } from '../../../domain';
 import { askForLocation, currentFix } from '../device/fix';
 import { canLocate } from '../media/types';
+import { within } from '../media/within';
 
 const REFRESH_MS = 10_000;
 const GIVE_UP_MS = 20_000;
 
+/** Null when location is not allowed, is switched off, or has no signal. */
 async function readPosition(allowed: () => Promise<boolean>): Promise<LatLng | null> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  try {
-    if (!(await allowed())) return null;
-    const tooLate = new Promise<null>((resolve) => (timer = setTimeout(() => resolve(null), GIVE_UP_MS)));
-    const fix = await Promise.race([currentFix(), tooLate]);
-    return fix && { lat: fix.lat, lng: fix.lng };
-  } catch {
-    // Location is switched off, or has no signal.
-    return null;
-  } finally {
-    clearTimeout(timer);
-  }
+  const fix = (await allowed().catch(() => false)) && (await within(GIVE_UP_MS, currentFix()));
+  return fix ? { lat: fix.lat, lng: fix.lng } : null;
 }
 
 /** Asks for permission if need be. */

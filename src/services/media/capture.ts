@@ -133,7 +133,7 @@ export async function recoverCaptures(engine: SyncEngine): Promise<Recovery[]> {
     claimed.add(note.id);
     const { taskId, type } = note;
     try {
-      const shot = note.shot ?? (await orphanedShot(type));
+      const shot = note.shot ?? (await orphanedShot(type, note.openedAt));
       if (!shot) throw new Error('The camera returned nothing.');
       if (await store(engine, note, shot, note.fix, wiped)) recoveries.push({ taskId, type });
     } catch (error) {

@@ -7,6 +7,7 @@ const WAIT_MS = 5_000;
 /** A fix older than this is valid, but may be from the last place: it is worth a short wait for a better one. */
 const FRESH_MS = 5_000;
 const SHORT_WAIT_MS = 2_000;
+const LAST_LOOK_MS = 300;
 
 /** The search for one capture's position. It starts before the camera opens. */
 export class FixSearch {
@@ -19,12 +20,14 @@ export class FixSearch {
 
   /** Asks again, since Android stops locating behind the camera. Settles within 5 s. */
   async settle(takenAt: number): Promise<Fix | null> {
-    const deadline = Date.now() + WAIT_MS;
+    const deadline = Date.now() + WAIT_MS - LAST_LOOK_MS;
     const current = this.ask(currentFix);
     await within(SHORT_WAIT_MS, this.ask(lastFix));
     const held = this.nearest(takenAt);
     if (held && Math.abs(takenAt - held.at) <= FRESH_MS) return held;
     await within(held ? SHORT_WAIT_MS : Math.min(WAIT_MS, deadline - Date.now()), current);
+    // iOS holds its answer back for seconds while it tries for more accuracy, though it knows a position.
+    await within(LAST_LOOK_MS, this.ask(lastFix));
     return this.nearest(takenAt);
   }
 

@@ -5,3 +5,5 @@ export function within<Result>(ms: number, work: Promise<Result>): Promise<Resul
     void work.then(resolve, () => resolve(undefined)).finally(() => clearTimeout(timer));
   });
 }
+
+export const pause = (ms: number) => new Promise<void>((resolve) => setTimeout(resolve, ms));

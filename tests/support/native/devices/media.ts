@@ -8,6 +8,9 @@ jest.mock('expo-file-system', () => {
       this.exists = true;
     }
     create() {}
+    list() {
+      return [...files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new File(uri));
+    }
     delete() {
       for (const uri of files.keys()) if (uri.startsWith(`${this.uri}/`)) files.delete(uri);
     }
@@ -17,7 +20,7 @@ jest.mock('expo-file-system', () => {
       this.uri = join(parts);
     }
     get lastModified() {
-      return Date.now();
+      return files.get(this.uri)?.modifiedAt ?? Date.now();
     }
     get exists() {
       return files.has(this.uri);
@@ -27,6 +30,7 @@ jest.mock('expo-file-system', () => {
       return files.get(this.uri)?.size ?? files.get(this.uri)?.length ?? 0;
     }
     async move(target) {
+      if (!this.exists || target.exists) throw new Error('The file cannot be moved there.');
       files.set(target.uri, files.get(this.uri));
       this.delete();
     }
