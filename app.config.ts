@@ -33,7 +33,11 @@ const config: ExpoConfig = {
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: GREEN },
     // Without RECEIVE_BOOT_COMPLETED, expo-task-manager crashes on the first tracked position.
-    permissions: ['android.permission.CAMERA', 'android.permission.RECEIVE_BOOT_COMPLETED'],
+    permissions: [
+      'android.permission.CAMERA',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.POST_NOTIFICATIONS',
+    ],
     intentFilters: link && [
       {
         action: 'VIEW',
@@ -66,12 +70,21 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    // Unencrypted traffic is allowed only in a build made for an http:// server, such as a trial on a local network.
-    ['expo-build-properties', { android: { usesCleartextTraffic: apiUrl?.startsWith('http:') ?? false } }],
+    [
+      'expo-build-properties',
+      {
+        // Unencrypted traffic is allowed only in a build made for an http:// server, such as a trial on a local network.
+        android: { usesCleartextTraffic: apiUrl?.startsWith('http:') ?? false },
+        // Without it, an app built with Xcode 27 crashes at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     'expo-font',
     'expo-localization',
     'expo-video',
     '@maplibre/maplibre-react-native',
+    './plugins/withoutBackup',
+    ['./plugins/withLightWindow', { color: '#F5F5F5' }],
     ['./plugins/withStorageCap', { megabytes: 512 }],
   ],
   extra: { apiUrl },
