@@ -35,6 +35,8 @@ function failureOf(error: unknown): Refusal | Unreachable {
   if (data?.error && ERROR_STATUS[data.error] === status && typeof data.message === 'string') {
     return Refusal.from(data as ErrorBody);
   }
+  if (status === 413)
+    return new Unreachable('A proxy in front of the server refuses this much data. Tell your administrator.');
   return status >= 500
     ? new Unreachable(`The server is not working right now (error ${status}).`)
     : stranger();

@@ -11,8 +11,8 @@ jest.mock('expo-network', () => {
       listeners.add(listener);
       return { remove: () => listeners.delete(listener) };
     },
-    setConnected(isConnected) {
-      state = { isConnected };
+    setConnected(isConnected, details = {}) {
+      state = { isConnected, ...details };
       listeners.forEach((listener) => listener(state));
     },
   };
