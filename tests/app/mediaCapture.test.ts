@@ -22,6 +22,8 @@ import { cameraResult, fixAt, nextShot, realisticCamera, setGps } from '../suppo
 import { sendFilesByUri } from '../support/native/uriForms';
 import { testWorld } from '../support/testWorld';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn(async () => {}) }));
+
 const world = testWorld();
 const FURTHER = { lat: SITE.lat + 0.00027, lng: SITE.lng };
 const NOWHERE = { lat: null, lng: null, accuracyM: null };
