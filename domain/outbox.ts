@@ -136,9 +136,14 @@ export type DraftOf = { [E in Entity]: z.output<(typeof DRAFT_SCHEMAS)[E]> };
 export type ChangesInput = { [E in Entity]: z.input<(typeof CHANGE_SCHEMAS)[E]> };
 export type ChangesOf = { [E in Entity]: z.output<(typeof CHANGE_SCHEMAS)[E]> };
 
-export interface Update<E extends Entity> {
-  id: string;
+/** What an edit was made on: the record's version, and the server's epoch at the last pull. */
+export interface Base {
   baseVersion?: number;
+  baseEpoch?: string;
+}
+
+export interface Update<E extends Entity> extends Base {
+  id: string;
   changes: ChangesOf[E];
 }
 
@@ -161,6 +166,7 @@ export type Operation<E extends Entity = Entity> = {
 /** Edits of tasks and objects can conflict. Other records take the latest value of each field. */
 export const hasConflicts = (entity: Entity): boolean => entity === 'task' || entity === 'object';
 
+const baseEpoch = z.string().min(1).max(40).optional();
 const payloadSchemas = new Map<string, z.ZodType>();
 for (const entity of Object.keys(DRAFT_SCHEMAS) as Entity[]) {
   const version = z.int('must be the version that was edited').min(0);
@@ -168,7 +174,7 @@ for (const entity of Object.keys(DRAFT_SCHEMAS) as Entity[]) {
   payloadSchemas.set(`${entity}.create`, DRAFT_SCHEMAS[entity]);
   payloadSchemas.set(
     `${entity}.update`,
-    z.object({ id: idSchema, baseVersion, changes: CHANGE_SCHEMAS[entity] }),
+    z.object({ id: idSchema, baseVersion, baseEpoch, changes: CHANGE_SCHEMAS[entity] }),
   );
   if (entity !== 'task') payloadSchemas.set(`${entity}.delete`, z.object({ id: idSchema }));
 }

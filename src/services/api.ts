@@ -54,7 +54,8 @@ export function createApi({ baseUrl, token, onRefusal, defaults }: ApiOptions): 
     timeout: TIMEOUT_MS,
     ...defaults,
   });
-  http.defaults.headers.common.Accept = 'application/json';
+  // The API has one kind of reply, and each poll would pay for the header.
+  http.defaults.headers.common.Accept = false;
   if (token) http.defaults.headers.common.Authorization = `Bearer ${token}`;
   http.interceptors.response.use(undefined, (error: unknown) => {
     const failure = closed ? noSignal() : failureOf(error);

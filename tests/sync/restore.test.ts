@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { addPhoto, memoryStorage, openDevice, photoBytes } from '../support/memoryDevice';
 import { memoryBrowser } from '../support/memoryTabs';
-import { deviceWithTask, reopen } from '../support/syncedDevice';
+import { addPointLayer, deviceWithTask, reopen } from '../support/syncedDevice';
 import { testWorld } from '../support/testWorld';
 
 const world = testWorld({ onDisk: true });
@@ -67,6 +67,30 @@ test('a restore is noticed after the server has moved past the old cursor', asyn
   await engine.syncNow();
   expect(records.all('task').map(({ title }) => title)).toEqual(Array(5).fill('Since'));
 });
+
+test.each([
+  ['the last one', 0],
+  ['one that the restore undid', 1],
+])(
+  'a waiting edit does not replace a value given after a restore, when its epoch is %s',
+  async (_, restarts) => {
+    const [valve] = await addPointLayer(world, 1);
+    const restore = await backUp();
+    if (restarts) await world.server.restart();
+    const { engine, records, writes } = await openDevice(world.server, world.worker);
+    await world.admin.update('object', valve, { attributes: { state: 'undone' } });
+    await engine.syncNow();
+    await restore();
+    const rival = await world.admin.update('object', valve, { attributes: { state: 'newer' } });
+    const seen = records.get('object', valve.id);
+    expect(seen.version).toBe(rival.version);
+
+    await writes.update('object', seen, { attributes: { state: 'mine', name: 'Renamed' } });
+    await engine.syncNow();
+    expect(engine.status.entries).toMatchObject([{ state: 'overridden', lostFields: ['attributes.state'] }]);
+    expect(records.get('object', valve.id).attributes).toEqual({ state: 'newer', name: 'Renamed' });
+  },
+);
 
 test('a plain restart resets nothing and calls nothing lost', async () => {
   const { engine, move, states, shown } = await deviceWithTask(world);

@@ -1,7 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import type { Db } from './schema';
 
-export const newEpochId = (): string => randomBytes(6).toString('base64url');
+const TIME_DIGITS = 9;
+
+/** Sorts after `previous` and, by the clock, after any epoch that a restore undid. */
+export function newEpochId(previous = '0'): string {
+  const time = Math.max(Date.now(), parseInt(previous.slice(0, TIME_DIGITS), 36) + 1);
+  return time.toString(36).padStart(TIME_DIGITS, '0') + randomBytes(1).toString('hex');
+}
 
 export const readHead = (db: Db): Promise<{ epoch: string; seq: number }> =>
   db.selectFrom('installation').select(['epoch', 'seq']).executeTakeFirstOrThrow();
@@ -28,14 +34,21 @@ export function beginEpoch(db: Db): Promise<void> {
   return db.transaction().execute(async (transaction) => {
     const { epoch, seq } = await lockHead(transaction);
     await transaction.insertInto('epochs').values({ id: epoch, last_seq: seq }).execute();
-    await transaction.updateTable('installation').set({ epoch: newEpochId() }).execute();
+    await transaction
+      .updateTable('installation')
+      .set({ epoch: newEpochId(epoch) })
+      .execute();
   });
 }
 
 /** Voids every cursor, for a database that went back in time while servers kept running. */
 export function forgetEpochs(db: Db): Promise<void> {
   return db.transaction().execute(async (transaction) => {
-    await transaction.updateTable('installation').set({ epoch: newEpochId() }).execute();
+    const { epoch } = await lockHead(transaction);
+    await transaction
+      .updateTable('installation')
+      .set({ epoch: newEpochId(epoch) })
+      .execute();
     await transaction.deleteFrom('epochs').execute();
   });
 }

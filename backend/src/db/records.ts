@@ -8,9 +8,10 @@ export type StoredKind = keyof StoredOf;
 export const departureId = (taskId: string, userId: string): string => `${taskId}/${userId}`;
 export const laneOf = (kind: StoredKind): number => (kind === 'departure' ? LANES.tasks : KINDS[kind].lane);
 
-/** The version at which a field last changed, and the devices known to agree with its value. */
+/** The version and epoch in which a field last changed, and the devices known to agree with its value. */
 export interface Stamp {
   version: number;
+  epoch: string;
   devices: string[];
 }
 

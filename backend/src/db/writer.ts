@@ -24,6 +24,7 @@ export class Writer {
     /** The transaction. With SQLite, using any other handle while it is open hangs. */
     readonly db: Db,
     public seq: number,
+    readonly epoch: string,
   ) {}
 
   put<K extends StoredKind>(kind: K, record: StoredOf[K], placement: Placement): Promise<void> {
@@ -88,8 +89,8 @@ export class Writer {
 /** Runs `work` as the only writer, in any process. It is durable when the promise resolves. */
 export function write<Result>(db: Db, work: (writer: Writer) => Promise<Result>): Promise<Result> {
   return db.transaction().execute(async (transaction) => {
-    const { seq } = await lockHead(transaction);
-    const writer = new Writer(transaction, seq);
+    const { seq, epoch } = await lockHead(transaction);
+    const writer = new Writer(transaction, seq, epoch);
     const result = await work(writer);
     if (writer.seq !== seq) await transaction.updateTable('installation').set({ seq: writer.seq }).execute();
     return result;

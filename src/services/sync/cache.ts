@@ -2,6 +2,7 @@ import {
   KINDS,
   KIND_NAMES,
   type AnyRecord,
+  type Base,
   type Kind,
   type RecordOf,
   type SyncPage,
@@ -51,6 +52,11 @@ export class Cache {
 
   get<K extends Kind>(kind: K, id: string): RecordOf[K] | undefined {
     return this.shelves[kind].get(id) as RecordOf[K] | undefined;
+  }
+
+  /** The base of an edit that is made now on `record`. */
+  baseOf(record: { version: number }): Base {
+    return { baseVersion: record.version, baseEpoch: this.mark.epoch || undefined };
   }
 
   async loadMark(): Promise<void> {
@@ -156,7 +162,7 @@ export class Cache {
     const dirty = shelves.filter((shelf) => shelf.isDirty);
     if (dirty.length > 0 && !this.stored?.ahead) {
       const blank = { format: STORAGE_FORMAT, chunks: {}, ...this.mark, cursor: '', syncedAt: null };
-      await this.storeMark({ ...(this.stored ?? blank), ahead: true });
+      await this.storeMark({ ...(this.stored ?? blank), epoch: this.mark.epoch, ahead: true });
     }
     for (const shelf of dirty) await shelf.flush(this.storage);
     const chunks = Object.fromEntries(shelves.map((shelf) => [shelf.kind, shelf.chunkCount]));

@@ -117,6 +117,6 @@ export class Journal {
         'not_found',
         `"${entry.subject}" is not on this device now, so this cannot be sent again.`,
       );
-    return { ...item, payload: { ...operation.payload, baseVersion: record.version } };
+    return { ...item, payload: { ...operation.payload, ...this.context.cache.baseOf(record) } };
   }
 }

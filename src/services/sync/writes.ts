@@ -13,6 +13,7 @@ import {
   objectName,
   parseOrRefuse,
   recordAfterChanges,
+  type Base,
   type ChangesInput,
   type ChangesOf,
   type DraftInput,
@@ -66,12 +67,8 @@ export class Writes {
       let changes: object = effectiveChanges(current, parseOrRefuse(CHANGE_SCHEMAS[entity], input) as object);
       if (editsOf(changes).length === 0) return;
       if (entity === 'task') changes = this.checkedTaskChanges(seen as Task, current as Task, changes);
-      const baseVersion = hasConflicts(entity) ? this.baseVersion(seen, changes) : undefined;
-      await this.enqueue(
-        `${entity}.update`,
-        { id: seen.id, baseVersion, changes },
-        this.nameOf(entity, current),
-      );
+      const base = hasConflicts(entity) ? this.baseOf(seen, changes) : {};
+      await this.enqueue(`${entity}.update`, { id: seen.id, ...base, changes }, this.nameOf(entity, current));
     });
   }
 
@@ -114,15 +111,19 @@ export class Writes {
   }
 
   /** An unsent edit hides what others did to the same field, so a further edit of it knows no more. */
-  private baseVersion(seen: { id: string; version: number }, changes: object): number {
+  private baseOf(seen: { id: string; version: number }, changes: object): Base {
     const paths = new Set(editsOf(changes).map(({ path }) => path));
     const earlier = this.context.overlay.entriesFor(seen.id).filter(isWaiting).map(operationOf);
-    const bases = earlier.flatMap((operation) =>
+    const bases: Base[] = earlier.flatMap((operation): Base[] =>
       operation?.action === 'update' && editsOf(operation.payload.changes).some(({ path }) => paths.has(path))
-        ? (operation.payload.baseVersion ?? [])
+        ? [operation.payload]
         : [],
     );
-    return Math.min(seen.version, ...bases);
+    bases.push(this.context.cache.baseOf(seen));
+    return {
+      baseVersion: Math.min(...bases.flatMap(({ baseVersion }) => baseVersion ?? [])),
+      baseEpoch: bases.flatMap(({ baseEpoch }) => baseEpoch ?? []).sort()[0],
+    };
   }
 
   private nameOf(entity: Entity, record: object): string {

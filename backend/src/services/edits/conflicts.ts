@@ -1,7 +1,7 @@
-import { editsOf, filterChanges, readerOf, sameValue, type FieldEdit } from '../../../../domain';
+import { editsOf, filterChanges, readerOf, sameValue, type Base, type FieldEdit } from '../../../../domain';
 import type { Stamp } from '../../db/records';
 
-/** Judges one device's edit, made at `baseVersion`, against who last wrote each field. */
+/** Judges one device's edit, made on `base`, against who last wrote each field. */
 export class FieldJudge {
   readonly stamps: Record<string, Stamp>;
   private readonly read: (path: string) => unknown;
@@ -10,7 +10,7 @@ export class FieldJudge {
     record: object,
     stamps: Record<string, Stamp> | undefined,
     private readonly deviceId: string,
-    private readonly baseVersion: number,
+    private readonly base: Base,
   ) {
     this.stamps = { ...stamps };
     this.read = readerOf(record);
@@ -19,7 +19,10 @@ export class FieldJudge {
   /** Whether another device changed the field without this one knowing. */
   overtaken(path: string): boolean {
     const stamp = this.stamps[path];
-    return stamp !== undefined && stamp.version > this.baseVersion && !stamp.devices.includes(this.deviceId);
+    if (!stamp || stamp.devices.includes(this.deviceId)) return false;
+    const { baseVersion = 0, baseEpoch = stamp.epoch } = this.base;
+    // After a restore, versions are given out a second time.
+    return stamp.version > baseVersion || stamp.epoch > baseEpoch;
   }
 
   differs = ({ path, value }: FieldEdit): boolean => !sameValue(this.read(path), value);
@@ -41,13 +44,13 @@ export class FieldJudge {
     });
     // A device that sent the current value knows it, so its next edit of that field is not blind.
     for (const path of agreed) {
-      const { version, devices } = this.stamps[path]!;
-      this.stamps[path] = { version, devices: [...devices, this.deviceId] };
+      const stamp = this.stamps[path]!;
+      this.stamps[path] = { ...stamp, devices: [...stamp.devices, this.deviceId] };
     }
     return { applied, lost };
   }
 
-  stamp(changes: object, version: number): void {
-    for (const { path } of editsOf(changes)) this.stamps[path] = { version, devices: [this.deviceId] };
+  stamp(changes: object, version: number, epoch: string): void {
+    for (const { path } of editsOf(changes)) this.stamps[path] = { version, epoch, devices: [this.deviceId] };
   }
 }

@@ -63,7 +63,7 @@ async function updateObject(
   const { record: object, orgId, meta } = stored;
   if (object.deleted) return conflict(MESSAGES.objectDeleted, object, editsOf(update.changes));
 
-  const judge = new FieldJudge(object, meta.stamps, edit.deviceId, update.baseVersion ?? 0);
+  const judge = new FieldJudge(object, meta.stamps, edit.deviceId, update);
   const { applied, lost } = judge.split(update.changes);
   demand(
     !applied.geometry || (applied.geometry.type === 'Point' && object.geometry.type === 'Point'),
@@ -75,7 +75,7 @@ async function updateObject(
   const next = changed
     ? { ...mergeChanges(object, applied), version: object.version + 1, updatedAt: edit.now }
     : object;
-  judge.stamp(applied, next.version);
+  judge.stamp(applied, next.version, edit.writer.epoch);
   await edit.writer.put('object', next, { orgId, meta: { stamps: judge.stamps } });
   return lost.length > 0 ? conflict('Someone else changed this object first.', next, lost) : next;
 }

@@ -102,7 +102,7 @@ async function applyChanges(edit: Edit, task: Task, changes: Changes): Promise<T
 
 export async function updateTask(
   edit: Edit,
-  { id, baseVersion = 0, changes }: Update<'task'>,
+  { id, changes, ...base }: Update<'task'>,
 ): Promise<Task | Refusal> {
   const { user, writer } = edit;
   const { record: task, orgId, meta } = await findTarget(edit, 'task', id);
@@ -120,14 +120,18 @@ export async function updateTask(
     'Only a dispatcher can change that.',
   );
 
-  const judge = new FieldJudge(task, meta.stamps, edit.deviceId, baseVersion);
+  const judge = new FieldJudge(task, meta.stamps, edit.deviceId, base);
   const handedOver = isFieldWork && (!assigned || judge.overtaken('assigneeId'));
   const { applied, lost } = judge.split(changes, losingRule(task, changes, judge, handedOver));
 
   let next = task;
   if (editsOf(applied).length > 0) {
     next = await applyChanges(edit, task, applied);
-    judge.stamp(next.status === task.status ? applied : { ...applied, status: next.status }, next.version);
+    judge.stamp(
+      next.status === task.status ? applied : { ...applied, status: next.status },
+      next.version,
+      writer.epoch,
+    );
     await moveAudience(edit, task, next);
   }
   await writer.put('task', next, { orgId, audience: audienceOf(next), meta: { stamps: judge.stamps } });

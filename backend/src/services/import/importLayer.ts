@@ -80,7 +80,7 @@ export async function importLayer(
         if (!ready && !sameValue(shapeOf(record), shapeOf(before.record)))
           throw new Refusal('unavailable', 'The layer was changed while the file was loading.');
 
-        const decided = await decide(writer.db, batch, mapping, options.ids);
+        const decided = await decide(writer, batch, mapping, options.ids);
         const entries = decided.flatMap((each) => ('record' in each ? { ...each, orgId } : []));
         if (!ready && entries.length > 0)
           await writer.put(

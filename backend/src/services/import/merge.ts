@@ -13,6 +13,7 @@ import {
 } from '../../../../domain';
 import { findRecords, type Meta, type Stored } from '../../db/records';
 import type { Db } from '../../db/schema';
+import type { Writer } from '../../db/writer';
 import { FieldJudge } from '../edits/conflicts';
 import { attributesOf, type Column } from './attributes';
 import type { Feature } from './geojson';
@@ -45,7 +46,7 @@ function compare(
 ) {
   const filled = columns.flatMap(({ def, property }) => (property === undefined ? [] : def.key));
   const attributes = Object.fromEntries(filled.map((key) => [key, values[key] ?? null]));
-  const judge = new FieldJudge(record, meta.stamps, DEVICE, 0);
+  const judge = new FieldJudge(record, meta.stamps, DEVICE, {});
   const { applied, lost } = judge.split<Partial<LayerObject>>({ geometry, attributes });
   return { judge, applied, lost, differs: editsOf(applied).length > 0 };
 }
@@ -98,7 +99,7 @@ function outcomeOf(
   id: string,
   stored: Stored<'object'> | undefined,
   { layer, columns }: Mapping,
-  updatedAt: string,
+  { updatedAt, epoch }: { updatedAt: string; epoch: string },
 ): Outcome {
   const { place, geometry } = feature;
   if (!stored) {
@@ -118,12 +119,17 @@ function outcomeOf(
   const { judge, applied, lost, differs } = compare(stored, feature, values, columns);
   if (!differs) return { place, result: 'alreadyLoaded', keptEdits: lost.length };
   const record = { ...mergeChanges(stored.record, applied), version: stored.record.version + 1, updatedAt };
-  judge.stamp(applied, record.version);
+  judge.stamp(applied, record.version, epoch);
   return { place, result: 'updated', keptEdits: lost.length, record, meta: { stamps: judge.stamps } };
 }
 
 /** Decides a batch against what the layer holds now. It writes nothing. */
-export async function decide(db: Db, batch: Keyed[], mapping: Mapping, ids: ImportIds): Promise<Outcome[]> {
+export async function decide(
+  { db, epoch }: Writer,
+  batch: Keyed[],
+  mapping: Mapping,
+  ids: ImportIds,
+): Promise<Outcome[]> {
   const { identities, columns } = mapping;
   const entries = batch.map((feature) => ({
     feature,
@@ -147,7 +153,7 @@ export async function decide(db: Db, batch: Keyed[], mapping: Mapping, ids: Impo
   }
   const objectIds = entries.map(({ feature, id }) => id ?? identities.byContent(feature));
   const known = await storedById(db, objectIds);
-  const now = new Date().toISOString();
+  const now = { updatedAt: new Date().toISOString(), epoch };
   return entries.map(({ feature, values }, at) => {
     const { place } = feature;
     if (typeof values === 'string') return { place, result: 'skipped', reason: values };
