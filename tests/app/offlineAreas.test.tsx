@@ -11,8 +11,8 @@ import { kill, launch, launchAs, openTab, phoneWorld, press, setAirplaneMode } f
 import { startTileServer } from '../support/tileServer';
 
 // A poll takes a few milliseconds here.
-jest.mock('../../src/services/offline/packJob', () => ({
-  ...jest.requireActual('../../src/services/offline/packJob'),
+jest.mock('../../src/services/media/within', () => ({
+  ...jest.requireActual('../../src/services/media/within'),
   pause: () => new Promise((resolve) => setTimeout(resolve, 20)),
 }));
 

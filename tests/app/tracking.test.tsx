@@ -10,7 +10,7 @@ import {
 } from '../support/native/gps';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { MOST_QUEUED } from '../../src/services/tracking/trail';
 import { deviceOf } from '../support/crew';
 import { kill, launch, launchAs, openTab, phoneWorld, press, setAirplaneMode } from '../support/native/phone';
@@ -68,6 +68,8 @@ async function closeApp() {
 
 describe('the switch', () => {
   test('is off at first, warns about the battery, and tracks only once turned on', async () => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
+    const ask = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
     await world.addTask({ status: 'inProgress' });
     await launchAs(world.worker);
     await openTab('Settings');
@@ -84,6 +86,9 @@ describe('the switch', () => {
       pausesUpdatesAutomatically: false,
       foregroundService: expect.anything(),
     });
+    expect(ask.mock.calls.flat()).toEqual(
+      Platform.OS === 'android' ? ['android.permission.POST_NOTIFICATIONS'] : [],
+    );
     await waitFor(async () => expect((await world.worker.pull()).user.trackingEnabled).toBe(true));
     expect(screen.queryAllByText('Open settings').length).toBe(0);
 

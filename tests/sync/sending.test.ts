@@ -179,6 +179,14 @@ test.each([
   expect(refusals).not.toContain('unauthorized');
 });
 
+test("a proxy's size limit is named, since only an administrator can lift it", async () => {
+  const { engine, move } = await deviceWithTask(world);
+  world.server.fail('portal', { status: 413, path: '/outbox' });
+  await move('accepted');
+  await engine.push();
+  expect(engine.status.entries[0].problem).toMatch(/proxy .* Tell your administrator/);
+});
+
 test('a confirmed edit stays on screen until a pull brings it, across a restart too', async () => {
   const device = await deviceWithTask(world);
   world.server.fail('unreachable', { path: '/sync' });

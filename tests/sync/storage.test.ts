@@ -53,6 +53,16 @@ test('field case 18: with storage full a completion is not saved, and earlier wo
   expect((await reopen(world, again)).states()).toEqual(['sent', 'sent']);
 });
 
+test('a change that was not saved never arrives, though iOS keeps it and stores it with the next write', async () => {
+  const device = await deviceWithTask(world, { status: 'accepted' });
+  const { set } = device.storage;
+  device.storage.set = (...args) => set(...args).then(() => Promise.reject(new Error('Disk is full')));
+  await expect(device.move('inProgress')).rejects.toThrow('Not saved');
+  device.storage.set = set;
+  await (await reopen(world, device)).engine.syncNow();
+  expect((await world.dispatcher.pull()).tasks[0].status).toBe('accepted');
+});
+
 test('the cursor is stored only after its data, whichever write is the last', async () => {
   const first = await deviceWithTask(world);
   await world.addTask({ status: 'accepted' });

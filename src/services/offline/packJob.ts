@@ -17,5 +17,3 @@ export const RESERVED_BYTES = 100 * 1024 * 1024;
 export const storageFull = () => new Error('This device’s storage is full. Free some space, then resume.');
 export const tilesUnreachable = () =>
   new Error('The map server could not be reached. Resume when you have a connection.');
-
-export const pause = (ms: number) => new Promise<void>((resolve) => setTimeout(resolve, ms));

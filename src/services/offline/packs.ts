@@ -1,7 +1,8 @@
 import { OfflineManager, type OfflinePack } from '@maplibre/maplibre-react-native';
 import { Paths } from 'expo-file-system';
 import { styleUrl } from '../map/baseMap';
-import { RESERVED_BYTES, pause, storageFull, tilesUnreachable, type PackJob } from './packJob';
+import { pause } from '../media/within';
+import { RESERVED_BYTES, storageFull, tilesUnreachable, type PackJob } from './packJob';
 import { SAVED_ZOOM } from './tiles';
 
 const POLL_MS = 500;

@@ -1,5 +1,6 @@
+import { pause } from '../media/within';
 import { browserTiles } from './browserTiles';
-import { RESERVED_BYTES, pause, storageFull, tilesUnreachable, type PackJob } from './packJob';
+import { RESERVED_BYTES, storageFull, tilesUnreachable, type PackJob } from './packJob';
 import { tileUrls } from './tiles';
 
 const PARALLEL = 4;

@@ -84,7 +84,14 @@ export class Outbox {
 
   /** Takes effect only once it is on disk. */
   async save(entry: Entry): Promise<void> {
-    await this.storage.set(PREFIX + entry.key, JSON.stringify(entry));
+    try {
+      await this.storage.set(PREFIX + entry.key, JSON.stringify(entry));
+    } catch (error) {
+      // iOS keeps a failed write in memory and stores it with the next, which would send what was "not saved".
+      if (!this.peers && !this.byKey.has(entry.key))
+        await this.storage.remove([PREFIX + entry.key]).catch(() => undefined);
+      throw error;
+    }
     this.apply(new Map([[entry.key, entry]]));
     this.peers?.announce(entry.key);
   }

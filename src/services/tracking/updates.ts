@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { AppState, Linking, Platform } from 'react-native';
+import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 import type { Fix } from '../../../domain';
 import type { Access } from './access';
 
@@ -43,8 +43,11 @@ export async function readAccess(): Promise<Access> {
 
 /** Both systems offer background access only after foreground access. */
 export async function askForAccess(): Promise<void> {
-  if ((await Location.requestForegroundPermissionsAsync()).granted)
-    await Location.requestBackgroundPermissionsAsync();
+  if (!(await Location.requestForegroundPermissionsAsync()).granted) return;
+  // From Android 13 on, the notice that tracking is running stays hidden without this.
+  if (Platform.OS === 'android' && Platform.Version >= 33)
+    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+  await Location.requestBackgroundPermissionsAsync();
 }
 
 /** Resolves with false while the app is behind others, where Android refuses to start. */
