@@ -21,6 +21,8 @@ test('acceptance check 1: a blocked user opens their link and gets only the mess
   expect(server.requests).not.toContain('GET /sync');
   expect(await storedIn(page)).toEqual([]);
   await expectAccessible(page);
+  await button(page, 'Use a personal link').click();
+  await expectAccessible(page);
 });
 
 test('a link’s page spends nothing until a tap, and its code reaches no address', async ({

@@ -19,6 +19,7 @@ test('an administrator adds a worker, whose link takes them to their tasks', asy
   await field(page, 'Email').fill(' WES@example.org');
   await button(page, 'Save').click();
   await expect(shown(page, 'Another user has this email.')).toBeVisible();
+  await expectAccessible(page);
   await field(page, 'Email').fill('nia@example.org');
   await button(page, 'Save').click();
 
@@ -60,6 +61,7 @@ test('an administrator sets a password, and is warned before each way of ending 
   await expect(
     shown(page, 'They have never synced. Any unsent work on their phone will be erased.'),
   ).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Cancel').click();
   expect(await standingOf(signedIn)).toBe('ok');
   await button(page, 'Sign out all devices').click();
@@ -71,6 +73,7 @@ test('an administrator sets a password, and is warned before each way of ending 
   await page.context().setOffline(true);
   await button(page, 'Block').click();
   await expect(shown(page, 'The block takes effect once this device reaches the server.')).toBeVisible();
+  await expectAccessible(page);
   await page.context().setOffline(false);
   await expect.poll(() => standingOf(signedIn)).toBe('blocked');
   await button(page, 'Unblock user').click();
@@ -98,6 +101,7 @@ test('a worker changes their password, and a wrong current one signs nobody out'
   await page.getByLabel('New password').fill('a new secret');
   await button(page, 'Save password').click();
   await expect(shown(page, 'That is not your current password.')).toBeVisible();
+  await expectAccessible(page);
   await page.getByLabel('Current password').fill(PASSWORD);
   await page.getByLabel('New password').press('Enter');
   await expect(shown(page, 'Password saved')).toBeVisible();

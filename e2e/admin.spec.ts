@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { itemOf } from '../tests/support/client';
 import { crs, feature, fileOf, pointAt, sendFile } from '../tests/support/geojson';
-import { addChoiceField, choose, chooseFile, fill, goBack, openSection, save } from './support/admin';
+import { addChoiceField, chooseFile, fill, goBack, openSection, save } from './support/admin';
 import { DESK, ON_SITE, button, expect, expectAccessible, openTab, shown, test } from './support/fixtures';
 
 test('acceptance check 10: a new directory’s items are offered, and a worker has no Directories', async ({
@@ -39,7 +39,7 @@ test('an address opens an administration screen only for those who may use it', 
     }
     if (person !== crew.admin) continue;
     await page.goto('/settings/directories');
-    await expect(shown(page, 'No directories yet')).toBeVisible();
+    await expect(shown(page, 'No directories yet.')).toBeVisible();
   }
 });
 
@@ -53,6 +53,8 @@ test('field case 20: an import names a wrong projection, and asks before ids ove
   });
   const page = await open(crew.admin);
   await openSection(page, 'Layers');
+  await expect(button(page, /Wells/)).toBeVisible();
+  await expectAccessible(page);
   await button(page, /Wells/).click();
   await button(page, /Import GeoJSON file/).click();
 
@@ -62,12 +64,14 @@ test('field case 20: an import names a wrong projection, and asks before ids ove
   await chooseFile(page, 'utm.geojson', padded);
   await expect(shown(page, /uses the projection EPSG:32632/)).toBeVisible();
   await chooseFile(page, 'south.geojson', fileOf(south));
+  await expect(button(page, 'Update them')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Add as new').click();
   await expect(shown(page, '1 object loaded')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Done').click();
   await expect(shown(page, 'The layer has 2 objects')).toBeVisible();
-  await expect(button(page, /depth.*Number/)).toBeVisible();
+  await button(page, /depth.*Number/).click();
   await expectAccessible(page);
 });
 
@@ -81,6 +85,8 @@ test('a table’s rows are added, searched, edited and deleted, and so is the ta
   await crew.admin.create('dataTable', { name: 'Register', layerId: id, columns: schema });
   const page = await open(crew.admin, { ...DESK, ...ON_SITE });
   await openSection(page, 'Data Tables');
+  await expect(button(page, /Register/)).toBeVisible();
+  await expectAccessible(page);
   await button(page, /Register/).click();
   await button(page, 'name: Pump').click();
   await fill(page, 'name', 'Well');
@@ -106,7 +112,7 @@ test('a table’s rows are added, searched, edited and deleted, and so is the ta
   await expectAccessible(page);
   await button(page, 'Delete data table').click();
   await button(page, 'Delete').click();
-  await expect(shown(page, 'No data tables yet')).toBeVisible();
+  await expect(shown(page, 'No data tables yet.')).toBeVisible();
   await expect
     .poll(() => crew.admin.pull())
     .toMatchObject({
@@ -125,12 +131,18 @@ test('a System Administrator adds an organization, works in it, and switches its
 }) => {
   await crew.admin.create('directory', { name: 'Ours' });
   const page = await open(crew.sysAdmin);
-  await openSection(page, 'Organizations');
+  await openTab(page, 'Settings');
+  await expectAccessible(page);
+  await button(page, /Organizations/).click();
   await button(page, 'Add organization').click();
   await fill(page, 'Name', 'Hill Gas');
+  await expectAccessible(page);
   await save(page, 'Hill Gas.*Access on');
   await expectAccessible(page);
-  await choose(page, 'Working in', 'Hill Gas');
+  await button(page, /^Working in:/).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: 'Hill Gas' }).click();
   await button(page, /Hill Gas.*Current/).click();
   await fill(page, 'Name', 'Hill Energy');
   await page.getByRole('switch', { name: /Access/ }).click();
@@ -139,7 +151,9 @@ test('a System Administrator adds an organization, works in it, and switches its
   await page.reload();
   await goBack(page);
   await openSection(page, 'Directories');
-  await expect(shown(page, 'No directories yet')).toBeVisible();
+  await expect(shown(page, 'No directories yet.')).toBeVisible();
+  await expect(shown(page, 'Working in Hill Energy')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Add directory').click();
   await fill(page, 'Name', 'Theirs');
   await save(page, 'Theirs');
@@ -177,7 +191,7 @@ test('reports count the viewer’s days, and work offline', async ({ open, crew 
   await figure('Done: 3');
   await page.context().setOffline(true);
   await page.getByRole('radio', { name: 'Today' }).click();
-  await expect(shown(page, 'No tasks in this range')).toBeVisible();
+  await expect(shown(page, 'No tasks in this range.')).toBeVisible();
 
   await button(page, 'Pick dates').click();
   const day = button(
@@ -185,6 +199,7 @@ test('reports count the viewer’s days, and work offline', async ({ open, crew 
     new RegExp(`^${new Date(midnight).toLocaleDateString('en-US', { dateStyle: 'long', timeZone })}`),
   );
   await expect(button(page, 'Apply')).toBeVisible();
+  await expectAccessible(page);
   if ((await day.count()) === 0) await button(page, 'Previous month').click();
   await day.click();
   await button(page, 'Apply').click();
@@ -194,4 +209,15 @@ test('reports count the viewer’s days, and work offline', async ({ open, crew 
   await expect(page.getByRole('row').last().getByRole('cell')).toHaveText(['Wes Turner', '2', '2', '30 min']);
   await expect(shown(page, /All workers · Synced/)).toBeVisible();
   await expectAccessible(page);
+});
+
+test('a refused save scrolls a long form to its problem', async ({ open, crew }) => {
+  const items = Array.from({ length: 30 }, (_, at) => ({ id: randomUUID(), label: `Street ${at + 1}` }));
+  const { id } = await crew.admin.create('directory', { name: 'Streets', items });
+  const page = await open(crew.admin);
+  await page.goto(`/settings/directories/edit?id=${id}`);
+  await fill(page, 'Item 15', '');
+  await fill(page, 'Item 30', 'Mill Lane');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'This is required.')).toBeInViewport();
 });

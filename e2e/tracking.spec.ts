@@ -7,6 +7,8 @@ const toggle = (page) => page.getByRole('switch', { name: 'Background tracking' 
 async function turnOn(page) {
   await openTab(page, 'Settings');
   await toggle(page).click();
+  await expect(button(page, 'Turn on')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Turn on').click();
 }
 

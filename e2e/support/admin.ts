@@ -47,5 +47,6 @@ export async function addChoiceField(page, items) {
   await expectAccessible(page);
   await choose(page, 'Directory', 'Condition');
   await save(page, 'Found.*Choice · Required');
+  await expectAccessible(page);
   await goBack(page);
 }

@@ -1,4 +1,13 @@
-import { isClosed, isDeleted, type CustomFieldDef, type Directory, type Layer } from '../../domain';
+import {
+  KINDS,
+  emailKey,
+  isClosed,
+  isDeleted,
+  type CustomFieldDef,
+  type Directory,
+  type Layer,
+  type User,
+} from '../../domain';
 import {
   attributeRetypeProblem,
   deleteProblem,
@@ -11,17 +20,52 @@ import type { Records } from './sync';
 /** A form's problems by path, such as `name` or `items.2.label`. */
 export type Problems = Partial<Record<string, string>>;
 
+type Named = SetupEntity | 'user' | 'organization';
+
 const live = <Value extends object>(list: readonly Value[]) => list.filter((record) => !isDeleted(record));
 
+const cannotDelete = (entity: Named, why: string) => `This ${KINDS[entity].noun} cannot be deleted: ${why}`;
+
+function whyUserNeeded(records: Records, id: string): string | undefined {
+  const task = records.all('task').find((each) => each.assigneeId === id && !isClosed(each));
+  return task && cannotDelete('user', `reassign or cancel the open task "${task.title}" first.`);
+}
+
+function whyOrganizationNeeded(records: Records, id: string): string | undefined {
+  const held = (['user', 'layer', 'task'] as const).find((kind) =>
+    records.all(kind).some((record) => record.orgId === id && !isDeleted(record)),
+  );
+  return held && cannotDelete('organization', `it has a ${KINDS[held].noun}. Switch its access off instead.`);
+}
+
 /** Why the server would refuse this delete, as far as this device knows. */
-export const whyNeeded = (records: Records, entity: SetupEntity, id: string): string | undefined =>
-  deleteProblem(entity, id, {
+export function whyNeeded(records: Records, entity: Named, id: string): string | undefined {
+  if (entity === 'user') return whyUserNeeded(records, id);
+  if (entity === 'organization') return whyOrganizationNeeded(records, id);
+  return deleteProblem(entity, id, {
     layers: live(records.all('layer')),
     tables: live(records.all('dataTable')),
     fields: live(records.all('fieldDef')),
     openTasks: records.all('task').filter((task) => !isClosed(task)),
     layerIdOf: (objectId) => records.get('object', objectId)?.layerId,
   });
+}
+
+type Titled = { id: string; name?: string; label?: string };
+
+/** Pickers show only the name. People may share one, and a record may keep the one it has. */
+export function nameProblems(entity: Named, draft: Titled, siblings: readonly Titled[]): Problems {
+  const field = entity === 'fieldDef' ? 'label' : 'name';
+  const holders = siblings.filter((other) => other[field] === draft[field]?.trim());
+  if (entity === 'user' || holders.length === 0 || holders.some(({ id }) => id === draft.id)) return {};
+  return { [field]: `Another ${KINDS[entity].noun} has this ${field}.` };
+}
+
+export function userProblems(records: Records, id: string, { email }: Pick<User, 'email'>): Problems {
+  const others = live(records.all('user')).filter((other) => other.id !== id);
+  const taken = others.some((other) => other.email && emailKey(other.email) === emailKey(email));
+  return taken ? { email: 'Another user has this email.' } : {};
+}
 
 /** Two entries of one label could not be told apart in a picker, a table or an imported file. */
 function repeatedLabels(list: string, entries: readonly { label: string }[]): Problems {

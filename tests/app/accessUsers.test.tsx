@@ -3,7 +3,7 @@ import { Share } from 'react-native';
 import { linkCodeIn } from '../../domain';
 import { accountsOf } from '../support/accounts';
 import { launchAs, openTab, phoneWorld, press, setAirplaneMode, type } from '../support/native/phone';
-import { onPhone } from '../support/native/session';
+import { engine, onPhone } from '../support/native/session';
 
 const world = phoneWorld();
 const { redeem } = accountsOf(world);
@@ -50,5 +50,34 @@ test('an administrator gets no controls for a System Administrator, and none to 
   await openUsers();
   await press(/^Sam Okafor/);
   await screen.findByText('Only a System Administrator can change this user.');
-  expect(screen.queryByRole('button', { name: /Create personal link|Delete user/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /Create personal link|Delete user|Save/ })).toBeNull();
+});
+
+test('a new user whose email another organization holds comes back to the form, to be corrected', async () => {
+  const { id: orgId } = await world.sysAdmin.create('organization', { name: 'Hill Gas' });
+  await world.addUser('Nia Berg', 'worker', { orgId });
+  await openUsers();
+  await press('Add user');
+  await type('Name', 'Nia Patel');
+  await type('Email', 'nia@example.org');
+  await press('Save');
+  await screen.findAllByText(/already belongs to another user/);
+  await screen.findByText(/^Once you save/);
+  expect(screen.getByDisplayValue('Nia Patel')).toBeTruthy();
+
+  await type('Email', 'patel@example.org');
+  await press('Save');
+  await waitFor(() => expect(engine().status.entries.map(({ state }) => state)).toEqual(['sent']));
+  expect((await world.admin.pull()).users).toContainEqual(
+    expect.objectContaining({ name: 'Nia Patel', email: 'patel@example.org' }),
+  );
+});
+
+test('deleting a user with an open task is refused before anything is queued', async () => {
+  await world.addTask();
+  await openUsers();
+  await press(/^Wes Turner/);
+  await press('Delete user');
+  await screen.findByText(/reassign or cancel the open task "Inspect hydrant"/);
+  expect(engine().status.entries).toEqual([]);
 });

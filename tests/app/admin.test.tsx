@@ -97,6 +97,7 @@ test("a directory edited offline keeps a colleague's item, and an item in use go
   await press('Remove item 1');
   await press('Save');
   await screen.findByText('0 items');
+  await screen.findByText('Not sent yet');
   await world.sysAdmin.update('directory', directory, { items: [buried] });
   await setAirplaneMode(false);
   await screen.findByText('1 item · 1 inactive');
@@ -128,7 +129,7 @@ test('a layer form refuses a type that stored values do not fit, and asks before
   await press('Delete layer');
   await screen.findByText(/Its 1 object and its data tables go with it/);
   await press('Delete');
-  await screen.findByText('No layers yet');
+  await screen.findByText('No layers yet.');
   await onServer({ layers: [], objects: [{ deleted: true }] });
 });
 
@@ -163,4 +164,23 @@ test('a layer is made from a file after a refusal and a lost connection, and a t
     'name: Valve 2, code: 007',
     'name: Valve 10, code: 007',
   ]);
+});
+
+test('a second directory cannot take a name that pickers already show', async () => {
+  await world.admin.create('directory', { name: 'Condition' });
+  await openSection('Directories');
+  await screen.findByText('Condition');
+  await press('Add directory');
+  await type('Name', 'Condition ');
+  await press('Save');
+  await screen.findByText('Another directory has this name.');
+});
+
+test('an organization that holds a layer says why it cannot be deleted', async () => {
+  const { id: orgId } = await world.sysAdmin.create('organization', { name: 'Hill Gas' });
+  await world.sysAdmin.create('layer', { orgId, name: 'Mains', geometryType: 'line' });
+  await openSection('Organizations', world.sysAdmin);
+  await press(/Hill Gas/);
+  await press('Delete organization');
+  await screen.findByText(/cannot be deleted: it has a layer/);
 });

@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { User } from '../../../domain';
 import { useUserAccess } from '../../hooks/useUserAccess';
+import { space } from '../../theme';
 import { Button, Callout, Section, Text } from '../ui';
 import { LinkSheet } from './LinkSheet';
 import { PasswordDialog } from './PasswordDialog';
@@ -14,15 +16,24 @@ export function UserAccess({ user }: { user: User }) {
     <>
       <Section title="Personal link">
         <Text tone="muted">It signs them in once, without typing. A new link replaces the last one.</Text>
-        {link && (
-          <Button label="Show link" icon="qrcode" variant="secondary" onPress={() => setLinkOpen(true)} />
-        )}
-        <Button
-          label={link ? 'Create another link' : 'Create personal link'}
-          icon="link-variant"
-          variant={link ? 'quiet' : 'secondary'}
-          onPress={async () => setLinkOpen(await createLink())}
-        />
+        <View style={styles.buttons}>
+          {link && (
+            <Button
+              grow
+              label="Show link"
+              icon="qrcode"
+              variant="secondary"
+              onPress={() => setLinkOpen(true)}
+            />
+          )}
+          <Button
+            grow
+            label={link ? 'Create another link' : 'Create personal link'}
+            icon="link-variant"
+            variant="secondary"
+            onPress={async () => setLinkOpen(await createLink())}
+          />
+        </View>
       </Section>
       <Section title="Access">
         {blockUnsent ? (
@@ -35,24 +46,30 @@ export function UserAccess({ user }: { user: User }) {
             <Callout kind="error" icon="cancel" message="This user is blocked and cannot sign in." />
           )
         )}
-        <Button
-          label={own ? 'Change password' : 'Set password'}
-          icon="key-outline"
-          variant="secondary"
-          onPress={() => setSettingPassword(true)}
-        />
-        <Button label="Sign out all devices" icon="logout" variant="danger" onPress={signOutAll} />
-        {!own && (
+        <View style={styles.buttons}>
           <Button
-            label={user.blocked ? 'Unblock user' : 'Block user'}
-            icon={user.blocked ? 'lock-open-outline' : 'cancel'}
-            variant={user.blocked ? 'secondary' : 'danger'}
-            onPress={toggleBlocked}
+            grow
+            label={own ? 'Change password' : 'Set password'}
+            icon="key-outline"
+            variant="secondary"
+            onPress={() => setSettingPassword(true)}
           />
-        )}
+          <Button grow label="Sign out all devices" icon="logout" variant="danger" onPress={signOutAll} />
+          {!own && (
+            <Button
+              grow
+              label={user.blocked ? 'Unblock user' : 'Block user'}
+              icon={user.blocked ? 'lock-open-outline' : 'cancel'}
+              variant={user.blocked ? 'secondary' : 'danger'}
+              onPress={toggleBlocked}
+            />
+          )}
+        </View>
       </Section>
       {link && linkOpen && <LinkSheet name={user.name} link={link} onClose={() => setLinkOpen(false)} />}
       {settingPassword && <PasswordDialog userId={user.id} onClose={() => setSettingPassword(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });

@@ -6,17 +6,18 @@ import type { Problems } from '../../services/setupChecks';
 import { colors, space } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { matcherFor, searchKey } from '../../utils/text';
-import { Button, IconButton, SearchBox, Section, Text, TextField } from '../ui';
+import { Button, IconButton, SearchBox, Section, Text, TextField, type MarkPart } from '../ui';
 
 const SHOWN = 50;
 
 interface Props {
   items: DirectoryItem[];
   problems: Problems;
+  mark: MarkPart;
   onChange: (items: DirectoryItem[]) => void;
 }
 
-export function DirectoryItems({ items, problems, onChange }: Props) {
+export function DirectoryItems({ items, problems, mark, onChange }: Props) {
   const [query, setQuery] = useState('');
   // Whatever was typed in stays in view, whether or not it still matches the search.
   const [touched, setTouched] = useState<string[]>([]);
@@ -48,7 +49,7 @@ export function DirectoryItems({ items, problems, onChange }: Props) {
         <SearchBox label="Search items" value={query} onChangeText={setQuery} />
       )}
       {shown.map(({ id, label, active, number, error }) => (
-        <View key={id} style={styles.item}>
+        <View key={id} ref={mark(`items.${number - 1}`)} collapsable={false} style={styles.item}>
           <View style={styles.label}>
             <TextField
               label={`Item ${number}${active ? '' : ' (inactive)'}`}

@@ -4,7 +4,18 @@ import { ATTRIBUTE_TYPES, type AttributeDef, type AttributeType } from '../../..
 import { newId } from '../../services/ids';
 import type { Problems } from '../../services/setupChecks';
 import { colors, sizes, space } from '../../theme';
-import { Button, ChoiceChips, Icon, Section, SwitchRow, Text, TextField, Touchable, confirm } from '../ui';
+import {
+  Button,
+  ChoiceChips,
+  Icon,
+  Section,
+  SwitchRow,
+  Text,
+  TextField,
+  Touchable,
+  confirm,
+  type MarkPart,
+} from '../ui';
 import { TYPE_LABELS, describeField, optionsOf } from './fieldTypes';
 import { RecordPicker } from './RecordPicker';
 
@@ -55,11 +66,12 @@ interface Props {
   /** The attributes that objects may hold values for. */
   saved: readonly AttributeDef[];
   problems: Problems;
+  mark: MarkPart;
   onChange: (schema: AttributeDef[]) => void;
 }
 
 /** One line an attribute, since a file can bring hundreds. One is open at a time. */
-export function LayerAttributes({ schema, saved, problems, onChange }: Props) {
+export function LayerAttributes({ schema, saved, problems, mark, onChange }: Props) {
   const [openKey, setOpenKey] = useState<string | null>(null);
 
   function add() {
@@ -89,7 +101,7 @@ export function LayerAttributes({ schema, saved, problems, onChange }: Props) {
         const problem = Object.values(own).find(Boolean);
         const open = def.key === openKey;
         return (
-          <View key={def.key} style={styles.attribute}>
+          <View key={def.key} ref={mark(`schema.${at}`)} collapsable={false} style={styles.attribute}>
             <Touchable
               aria-expanded={open}
               style={styles.line}

@@ -12,7 +12,7 @@ export function Missing({ entity, deleted }: { entity: Managed; deleted?: boolea
   return (
     <EmptyState
       icon={SECTIONS[entity].icon}
-      title={`This ${KINDS[entity].noun} ${deleted ? 'was deleted' : 'is not on this device'}`}
+      title={`This ${KINDS[entity].noun} ${deleted ? 'was deleted' : 'is not on this device'}.`}
       action={{ label: 'Go back', onPress: () => navigation.goBack() }}
     />
   );

@@ -5,9 +5,11 @@ import { KINDS, type RecordOf } from '../../../domain';
 import { useList, useSyncStatus } from '../../hooks/workspace';
 import { colors, space } from '../../theme';
 import { compareNames, matcherFor, searchKey } from '../../utils/text';
-import { Card, EmptyState, Icon, Loading, Page, Text } from '../ui';
+import { EmptyState, Icon, Loading, Page } from '../ui';
+import { RecordRow } from './RecordRow';
 import { SearchAndAdd } from './SearchAndAdd';
 import { SECTIONS, nameOf, type Managed } from './sections';
+import { WorkingOrg } from './WorkingOrg';
 
 interface Props<E extends Managed> {
   entity: E;
@@ -15,15 +17,14 @@ interface Props<E extends Managed> {
   describe: (record: RecordOf[E]) => string;
   /** In place of the section's icon. */
   leading?: (record: RecordOf[E]) => ReactNode;
-  /** A badge; never a control. */
-  trailing?: (record: RecordOf[E]) => ReactNode;
+  badge?: (record: RecordOf[E]) => ReactNode;
   /** Where a row leads, if not to its form. */
   onOpen?: (id: string) => void;
   header?: ReactElement;
 }
 
 export function RecordList<E extends Managed>(props: Props<E>) {
-  const { entity, describe, leading, trailing } = props;
+  const { entity, describe, leading, badge } = props;
   const navigation = useNavigation();
   const loading = useSyncStatus((status) => status.loaded === 'nothing');
   const [query, setQuery] = useState('');
@@ -36,9 +37,9 @@ export function RecordList<E extends Managed>(props: Props<E>) {
   const open = props.onOpen ?? ((id: string) => navigation.navigate(form, { id }));
   const plural = title.toLowerCase();
   const empty = query ? (
-    <EmptyState icon="magnify" title="Nothing matches" hint="Try fewer or other words." />
+    <EmptyState icon="magnify" title="Nothing matches." hint="Try fewer or other words." />
   ) : (
-    <EmptyState icon={icon} title={`No ${plural} yet`} hint={`${purpose}. Add the first one with +.`} />
+    <EmptyState icon={icon} title={`No ${plural} yet.`} hint={`${purpose}. Press + to add one.`} />
   );
 
   return (
@@ -53,21 +54,20 @@ export function RecordList<E extends Managed>(props: Props<E>) {
         data={rows}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
-        ListHeaderComponent={props.header}
-        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {entity !== 'organization' && <WorkingOrg />}
+            {props.header}
+          </View>
+        }
         ListEmptyComponent={loading ? <Loading /> : empty}
-        renderItem={({ item: { id, record, name, detail } }) => (
-          <Card stripe={colors.primary} contentStyle={styles.row} onPress={() => open(id)}>
-            {leading?.(record) ?? <Icon name={icon} size={24} color={colors.primary} />}
-            <View style={styles.words}>
-              <Text variant="heading">{name}</Text>
-              <Text variant="caption" tone="muted">
-                {detail}
-              </Text>
-            </View>
-            {trailing?.(record)}
-            <Icon name="chevron-right" size={22} />
-          </Card>
+        renderItem={({ item: { record, ...row } }) => (
+          <RecordRow
+            {...row}
+            leading={leading?.(record) ?? <Icon name={icon} size={24} color={colors.primary} />}
+            badge={badge?.(record)}
+            onPress={() => open(row.id)}
+          />
         )}
       />
     </Page>
@@ -75,8 +75,6 @@ export function RecordList<E extends Managed>(props: Props<E>) {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, padding: space.md, paddingTop: space.xs, gap: space.sm },
-  header: { marginBottom: space.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm + space.xs },
-  words: { flex: 1 },
+  list: { flexGrow: 1, padding: space.md, paddingTop: 0, gap: space.sm },
+  header: { gap: space.sm },
 });

@@ -17,6 +17,7 @@ function Cells({ cells, head }: { cells: string[]; head?: boolean }) {
         <Text
           key={at}
           role={head ? 'columnheader' : 'cell'}
+          numberOfLines={at === 0 ? 2 : undefined}
           variant={head ? 'captionStrong' : 'body'}
           style={[at === 0 ? styles.name : styles.figure, at === cells.length - 1 && styles.time]}
         >

@@ -38,18 +38,18 @@ function Rows({ table, layer }: { table: DataTable; layer: Layer }) {
 
   function content() {
     if (columns.length === 0)
-      return <EmptyState icon="table" title="No columns" hint="Choose some with Edit table." />;
+      return <EmptyState icon="table" title="No columns yet." hint="Choose some with Edit table." />;
     if (rows.length > 0) {
       const open = ({ id }: LayerObject) => navigation.navigate('ObjectEditor', { objectId: id });
       return <ObjectTable columns={columns} rows={rows} textOf={textOf} onOpen={open} />;
     }
     if (loading) return <Loading />;
-    if (typed) return <EmptyState icon="magnify" title="Nothing matches" hint="Try fewer or other words." />;
+    if (typed) return <EmptyState icon="magnify" title="Nothing matches." hint="Try fewer or other words." />;
     const importFile = () => navigation.navigate('LayerImport', { id: layer.id });
     return (
       <EmptyState
         icon="table"
-        title="No rows yet"
+        title="No rows yet."
         hint={`Each object of “${layer.name}” is a row.`}
         action={{ label: 'Import GeoJSON file', onPress: importFile }}
       />

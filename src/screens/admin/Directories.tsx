@@ -32,6 +32,7 @@ export function DirectoryForm() {
           <DirectoryItems
             items={form.values.items}
             problems={form.problems}
+            mark={form.mark}
             onChange={(items) => form.set({ items })}
           />
         </>

@@ -90,6 +90,7 @@ export function LayerForm() {
               schema={values.schema}
               saved={record?.schema ?? []}
               problems={problems}
+              mark={form.mark}
               onChange={(schema) => set({ schema })}
             />
           </>

@@ -3,7 +3,7 @@ import { NameField } from '../../components/admin/NameField';
 import { RecordForm } from '../../components/admin/RecordForm';
 import { RecordList } from '../../components/admin/RecordList';
 import { Badge, PickerField, SwitchRow, toast } from '../../components/ui';
-import { useList, useOrgId, useRecords } from '../../hooks/workspace';
+import { useList, useMe, useOrgId } from '../../hooks/workspace';
 import { messageOf } from '../../services/api';
 import { chooseWorkingOrg } from '../../store/workingOrg';
 import { colors } from '../../theme';
@@ -22,7 +22,7 @@ export function Organizations() {
     <RecordList
       entity="organization"
       describe={({ accessActive }) => (accessActive ? 'Access on' : 'Access off')}
-      trailing={({ id }) => id === orgId && <Badge label="Current" color={colors.primary} />}
+      badge={({ id }) => id === orgId && <Badge label="Current" color={colors.primary} />}
       header={
         <PickerField
           label="Working in"
@@ -37,13 +37,13 @@ export function Organizations() {
 }
 
 export function OrganizationForm() {
-  const people = useRecords((records) => records.all('user'));
+  const me = useMe();
   return (
     <RecordForm
       entity="organization"
       blank={BLANK}
-      canDelete={({ id }) => !people.some(({ orgId, deleted }) => orgId === id && !deleted)}
-      deleteWarning="Only an organization with no users, layers or tasks can be deleted."
+      canDelete={({ id }) => id !== me.orgId}
+      deleteWarning="This cannot be undone."
     >
       {(form) => (
         <>

@@ -1,13 +1,14 @@
-import { ROLES, ROLE_LABELS, canGrantRole, canManageUser, emailKey, type User } from '../../../domain';
+import { ROLES, ROLE_LABELS, canGrantRole, canManageUser, type User } from '../../../domain';
 import { UserAccess } from '../../components/access/UserAccess';
 import { optionsOf } from '../../components/admin/fieldTypes';
 import { NameField } from '../../components/admin/NameField';
 import { RecordForm, type Form } from '../../components/admin/RecordForm';
 import { RecordList } from '../../components/admin/RecordList';
-import { Avatar, Badge, Callout, ChoiceChips, TextField } from '../../components/ui';
+import { Avatar, Badge, Callout, ChoiceChips, Page, TextField } from '../../components/ui';
 import { wipeWarning } from '../../hooks/useUserAccess';
-import { useApi, useMe } from '../../hooks/workspace';
-import type { Records } from '../../services/sync';
+import { useApi, useMe, useRecord } from '../../hooks/workspace';
+import { useParams } from '../../navigation/params';
+import { userProblems } from '../../services/setupChecks';
 import { colors, roleColors } from '../../theme';
 
 type Values = Pick<User, 'name' | 'email' | 'role'>;
@@ -29,26 +30,14 @@ export function Users() {
       leading={({ name, role = 'worker', blocked }) => (
         <Avatar name={name} color={blocked ? colors.textMuted : roleColors[role]} />
       )}
-      trailing={({ blocked }) => blocked && <Badge label="Blocked" color={colors.error} />}
+      badge={({ blocked }) => blocked && <Badge label="Blocked" color={colors.error} />}
     />
   );
-}
-
-function checkEmail({ email }: Values, id: string, records: Records) {
-  const taken = records
-    .all('user')
-    .some(
-      (other) =>
-        other.id !== id && !other.deleted && other.email && emailKey(other.email) === emailKey(email),
-    );
-  return taken ? { email: 'Another user has this email.' } : {};
 }
 
 function UserFields({ form }: { form: Form<'user', Values> }) {
   const me = useMe();
   const { values, set, problems, record } = form;
-  if (record && !canManageUser(me, record))
-    return <Callout title={record.name} message="Only a System Administrator can change this user." />;
   const own = record?.id === me.id;
   const roles = ROLES.filter((role) => (own ? role === me.role : canGrantRole(me, role)));
   return (
@@ -83,16 +72,21 @@ function UserFields({ form }: { form: Form<'user', Values> }) {
 export function UserForm() {
   const me = useMe();
   const api = useApi();
+  const user = useRecord('user', useParams<'UserForm'>()?.id);
+  if (user && !canManageUser(me, { role: user.role ?? 'worker', orgId: user.orgId }))
+    return (
+      <Page>
+        <Callout title={user.name} message="Only a System Administrator can change this user." />
+      </Page>
+    );
   return (
     <RecordForm
       entity="user"
       blank={BLANK}
       stayAfterCreate
-      check={checkEmail}
-      canDelete={(user) => user.id !== me.id && canManageUser(me, user)}
-      deleteWarning={async ({ id }) =>
-        `${await wipeWarning(api, id)} Their name stays in history. A user with an open task cannot be deleted.`
-      }
+      check={(values, id, records) => userProblems(records, id, values)}
+      canDelete={({ id }) => id !== me.id}
+      deleteWarning={async ({ id }) => `${await wipeWarning(api, id)} Their name stays in history.`}
     >
       {(form) => <UserFields form={form} />}
     </RecordForm>

@@ -2,13 +2,25 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { canDispatch } from '../../../domain';
 import { buildReport } from '../../../domain/reports';
+import { WorkingOrg } from '../../components/admin/WorkingOrg';
 import { Metrics } from '../../components/reports/Metrics';
 import { StatusChart } from '../../components/reports/StatusChart';
 import { TimeChart } from '../../components/reports/TimeChart';
 import { WorkerTotals } from '../../components/reports/WorkerTotals';
-import { Chip, ChipRow, DateRangeDialog, EmptyState, Loading, Page, Text } from '../../components/ui';
+import {
+  Chip,
+  ChipRow,
+  Columns,
+  DateRangeDialog,
+  EmptyState,
+  Loading,
+  Page,
+  Text,
+  useWideLayout,
+} from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
 import { useList, useMe, useSyncStatus } from '../../hooks/workspace';
+import { sizes } from '../../theme';
 import {
   endOfDay,
   formatAge,
@@ -31,6 +43,7 @@ export function ReportsTab() {
   const syncedAt = useSyncStatus((status) => status.syncedAt);
   const loading = useSyncStatus((status) => status.loaded === 'nothing');
   const now = useNow();
+  const wide = useWideLayout();
   // A preset is kept as a number of days, so that it moves on at midnight.
   const [choice, setChoice] = useState<number | DayRange>(7);
   const [picking, setPicking] = useState(false);
@@ -46,10 +59,11 @@ export function ReportsTab() {
   const synced = syncedAt === null ? 'Not synced yet' : `Synced ${formatAge(syncedAt, now)}`;
 
   return (
-    <Page>
+    <Page maxWidth={wide ? sizes.spread : undefined}>
       <Text role="heading" variant="title">
         Reports
       </Text>
+      <WorkingOrg />
       <ChipRow wrap label="Date range">
         {PRESETS.map(({ label, days }) => (
           <Chip
@@ -76,15 +90,14 @@ export function ReportsTab() {
       {report.tasks > 0 && (
         <>
           <Metrics {...report} />
-          <StatusChart {...report} />
-          <TimeChart {...report} />
+          <Columns first={<StatusChart {...report} />} second={<TimeChart {...report} />} />
           <WorkerTotals {...report} />
         </>
       )}
       {!loading && report.tasks === 0 && (
         <EmptyState
           icon="chart-box-outline"
-          title="No tasks in this range"
+          title="No tasks in this range."
           hint="No task was completed or due on these days. Pick other dates."
         />
       )}

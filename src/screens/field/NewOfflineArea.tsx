@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LatLng } from '../../../domain';
 import { AreaDrawing } from '../../components/offline/AreaDrawing';
 import { MapAndPanel } from '../../components/offline/MapAndPanel';
 import { Button, Callout, ChoiceChips, Text } from '../../components/ui';
-import { useLayerObjects, useMapLayers } from '../../hooks/useLayerObjects';
-import { useBaseMap, useOfflineAreas } from '../../hooks/useOfflineAreas';
+import { useAreaPlan } from '../../hooks/useAreaPlan';
 import { useEngine } from '../../hooks/workspace';
 import { messageOf } from '../../services/api';
 import { addArea } from '../../services/offline';
-import { bboxOf, formatExtent } from '../../services/offline/rectangle';
-import { estimateTileBytes, objectBytes, roomLeft, whyTooLarge } from '../../services/offline/size';
+import { formatExtent } from '../../services/offline/rectangle';
 import { space } from '../../theme';
 import { formatBytes } from '../../utils/format';
 
@@ -21,27 +19,11 @@ const NO_BASE_MAP = 'This server has no base map, so an area holds only its laye
 export function NewOfflineArea() {
   const navigation = useNavigation();
   const engine = useEngine();
-  const { areas } = useOfflineAreas();
-  const { value: baseMap, failure: unreachable, retry } = useBaseMap();
-  const allLayers = useMapLayers();
   const [corners, setCorners] = useState<readonly LatLng[]>([]);
   const [leftOut, setLeftOut] = useState<readonly string[]>([]);
   const [failure, setFailure] = useState<string | null>(null);
-
-  const layers = useMemo(() => allLayers.filter(({ id }) => !leftOut.includes(id)), [allLayers, leftOut]);
-  const layerIds = layers.map(({ id }) => id);
-  const objects = useLayerObjects(layers);
-  const bbox = useMemo(() => bboxOf(corners), [corners]);
-  const bytes = useMemo(
-    () =>
-      bbox && baseMap
-        ? objects.reduce((sum, list) => sum + objectBytes(list, bbox), estimateTileBytes(baseMap, bbox))
-        : null,
-    [bbox, baseMap, objects],
-  );
-  const layersOnly = baseMap?.sources.length === 0;
-  const tooLarge = bytes !== null && areas ? whyTooLarge(bytes, areas) : null;
-  const ready = bytes !== null && areas !== null && !tooLarge && !(layersOnly && layers.length === 0);
+  const { allLayers, layerIds, bbox, bytes, room, layersOnly, tooLarge, ready, unreachable, retry } =
+    useAreaPlan(corners, leftOut);
 
   async function start() {
     try {
@@ -67,7 +49,7 @@ export function NewOfflineArea() {
             : STEPS[corners.length]}
         </Text>
         <Text tone="muted">
-          {`${formatBytes(roomLeft(areas ?? []))} left for offline areas.${bbox ? ' Tap the map to move a corner.' : ''}`}
+          {`${formatBytes(room)} left for offline areas.${bbox ? ' Tap the map to move a corner.' : ''}`}
         </Text>
       </View>
       {failure ? <Callout kind="error" title="The area was not saved" message={failure} /> : null}

@@ -3,22 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { ROLE_LABELS, canAdminister, isSysAdmin } from '../../../domain';
 import { SignOutButton } from '../../components/access/SignOutButton';
 import { SECTIONS } from '../../components/admin/sections';
+import { WorkingOrg } from '../../components/admin/WorkingOrg';
 import { SyncCard } from '../../components/sync/SyncCard';
 import { TrackingSwitch } from '../../components/TrackingSwitch';
-import { Avatar, Badge, Card, MenuRow, Page, Text } from '../../components/ui';
-import { useMe, useOrgId, useRecord } from '../../hooks/workspace';
-import { roleColors, space } from '../../theme';
+import { Avatar, Badge, Card, Columns, MenuRow, Page, Text, useWideLayout } from '../../components/ui';
+import { useMe, useRecord } from '../../hooks/workspace';
+import { roleColors, sizes, space } from '../../theme';
 
-export function SettingsTab() {
+function Personal() {
   const navigation = useNavigation();
   const me = useMe();
-  const organization = useRecord('organization', useOrgId());
-  const sections = Object.values(SECTIONS).filter(({ list }) => list !== 'Organizations' || isSysAdmin(me));
+  const organization = useRecord('organization', me.orgId);
   return (
-    <Page>
-      <Text role="heading" variant="title">
-        Settings
-      </Text>
+    <>
       <Card contentStyle={styles.profile}>
         <Avatar name={me.name} color={roleColors[me.role]} size={56} />
         <View style={styles.words}>
@@ -43,23 +40,55 @@ export function SettingsTab() {
         />
         <TrackingSwitch />
       </View>
-      {canAdminister(me) && (
-        <View style={styles.menu}>
-          <Text role="heading" aria-level={2} variant="overline" tone="primary">
-            Administration
-          </Text>
-          {sections.map(({ list, icon, title, purpose }) => (
-            <MenuRow
-              key={list}
-              icon={icon}
-              title={title}
-              subtitle={purpose}
-              onPress={() => navigation.navigate(list)}
-            />
-          ))}
-        </View>
+    </>
+  );
+}
+
+function Administration() {
+  const navigation = useNavigation();
+  const me = useMe();
+  const sections = Object.values(SECTIONS).filter(({ list }) => list !== 'Organizations' || isSysAdmin(me));
+  return (
+    <View style={styles.menu}>
+      <Text role="heading" aria-level={2} variant="overline" tone="primary">
+        Administration
+      </Text>
+      <WorkingOrg />
+      {sections.map(({ list, icon, title, purpose }) => (
+        <MenuRow
+          key={list}
+          icon={icon}
+          title={title}
+          subtitle={purpose}
+          onPress={() => navigation.navigate(list)}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function SettingsTab() {
+  const administers = canAdminister(useMe());
+  const spread = useWideLayout() && administers;
+  return (
+    <Page maxWidth={spread ? sizes.spread : undefined}>
+      <Text role="heading" variant="title">
+        Settings
+      </Text>
+      {administers ? (
+        <Columns
+          first={
+            <>
+              <Personal />
+              {spread && <SignOutButton />}
+            </>
+          }
+          second={<Administration />}
+        />
+      ) : (
+        <Personal />
       )}
-      <SignOutButton />
+      {!spread && <SignOutButton />}
     </Page>
   );
 }
