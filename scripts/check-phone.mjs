@@ -27,6 +27,7 @@ for (const name of [
   'ACCESS_BACKGROUND_LOCATION',
   'FOREGROUND_SERVICE',
   'FOREGROUND_SERVICE_LOCATION',
+  'POST_NOTIFICATIONS',
   'RECEIVE_BOOT_COMPLETED',
 ]) {
   assert(permissions.includes(`android.permission.${name}`), `Android lacks ${name}`);
@@ -45,6 +46,7 @@ assert(Number(cap?.value) > 6, "AsyncStorage is still at Android's 6 MB default"
 for (const use of ['Camera', 'Microphone', 'LocationWhenInUse', 'LocationAlwaysAndWhenInUse']) {
   assert.match(ios.infoPlist[`NS${use}UsageDescription`] ?? '', /task/, `iOS does not explain ${use}`);
 }
+assert(ios.infoPlist.UIApplicationSceneManifest, 'An Xcode 27 build would crash at launch');
 assert(ios.infoPlist.UIBackgroundModes.includes('location'), 'iOS cannot track in the background');
 assert(
   ios.infoPlist.CFBundleURLTypes.some((type) => type.CFBundleURLSchemes.includes('fieldsurvey')),
