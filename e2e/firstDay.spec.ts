@@ -80,7 +80,7 @@ test('from init, the screens alone set an organization up and take a task into R
   }
   await button(office, 'Add object to Visited').click();
   await shown(office, 'Mill Lane 4').last().click();
-  await button(office, 'Send task').click();
+  await button(office, 'Save and send').click();
 
   const phone = await follow(await open(null), link);
   await button(phone, /^Flush the hydrant/).click();

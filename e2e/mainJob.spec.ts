@@ -30,7 +30,7 @@ test('acceptance checks 3, 4 and 5: a task is sent, completed offline with a geo
   await office.getByRole('textbox', { name: 'Title' }).fill(TITLE);
   await button(office, /^Assignee/).click();
   await shown(office, crew.worker.user.name).last().click();
-  await button(office, 'Send task').click();
+  await button(office, 'Save and send').click();
   await expect.poll(async () => (await crew.dispatcher.pull()).tasks.length).toBe(1);
 
   await button(phone, 'Refresh').click();

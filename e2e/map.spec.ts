@@ -30,7 +30,7 @@ test('acceptance check 5: a photo that is not sent yet has a pin, which opens it
       ]),
     );
   await tapMap(page, SITE);
-  await expect(mapCard(page)).toContainText('Not sent yet');
+  await expect(mapCard(page)).toContainText('Waiting to send');
   await button(page, 'Open photo').click();
   await expect(page).toHaveURL(/\/view\//);
   await expect(page.locator('img[src^="blob:"]').filter({ visible: true }).first()).toHaveJSProperty(

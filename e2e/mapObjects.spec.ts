@@ -88,7 +88,7 @@ test("a dispatcher picks a task's location on the map, and its Service Object", 
   await button(page, 'Use this location').click();
   await button(page, /^Service Object/).click();
   await button(page, /^Main valve/).click();
-  await button(page, 'Send task').click();
+  await button(page, 'Save and send').click();
 
   const [lng, lat] = closeTo(place);
   await expect

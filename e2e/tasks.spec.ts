@@ -81,7 +81,7 @@ for (const { day, dueAt } of [
     await page.getByRole('radio', { name: /^Wes Turner/ }).click();
     await button(page, /^Due date/).click();
     await button(page, `March ${day}, 2027`).click();
-    await button(page, 'Send task').click();
+    await button(page, 'Save and send').click();
     await expect.poll(() => officeTask(crew)).toMatchObject({ dueAt });
 
     for (const [time, filter, name] of [

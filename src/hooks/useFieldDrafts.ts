@@ -1,14 +1,13 @@
 import { useCallback, useEffect, useRef, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import type { CustomFieldValue, FieldValue, Task } from '../../domain';
+import type { FieldValue, Task } from '../../domain';
 import { toast } from '../components/ui';
-import { typingOf, type Draft } from '../services/typing';
+import { typingOf, type DraftField } from '../services/typing';
 import { useUnloadGuard } from './useUnloadGuard';
 import { useEngine, useSyncStatus } from './workspace';
 
 const TYPING_PAUSE_MS = 2_000;
 
-export type DraftField = CustomFieldValue & Pick<Draft, 'unread' | 'failure'>;
 export type FieldDrafts = ReturnType<typeof useFieldDrafts>;
 
 /** A task's fields with what is being typed into them. Values are committed after a pause and on leaving. */

@@ -22,7 +22,7 @@ export function useLayerSources(layers: readonly Layer[], hiddenIds = NONE) {
   return useMemo(
     () =>
       layers.flatMap((layer, at) =>
-        hiddenIds.includes(layer.id) ? [] : layerSources(layer, lists[at]!, layerColor(at)),
+        hiddenIds.includes(layer.id) ? [] : layerSources(layer, lists[at]!, layerColor(layer, layers)),
       ),
     [layers, lists, hiddenIds],
   );

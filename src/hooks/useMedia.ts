@@ -7,7 +7,7 @@ import { useApi, useChildren, useRecord, useSyncStatus } from './workspace';
 /** A task's photos and video, oldest first. */
 export function useTaskMedia(taskId: string): Media[] {
   const media = useChildren('media', taskId);
-  return useMemo(() => [...media].sort((a, b) => a.takenAt.localeCompare(b.takenAt)), [media]);
+  return useMemo(() => [...media].sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt)), [media]);
 }
 
 export const useSite = (task: Task | undefined): LatLng | null =>

@@ -4,6 +4,7 @@ import { toast } from '../components/ui';
 import { localNotifier } from '../services/notifier';
 import { isNotice, targetOf, type Entry } from '../services/sync';
 import { formatCount } from '../utils/format';
+import { useShowTasks } from './useShowTasks';
 import { useEngine } from './workspace';
 
 function wordsFor(entry: Entry) {
@@ -20,6 +21,7 @@ function wordsFor(entry: Entry) {
 export function useTaskNotices(): void {
   const engine = useEngine();
   const navigation = useNavigation();
+  const showTasks = useShowTasks();
 
   useEffect(
     () =>
@@ -27,13 +29,10 @@ export function useTaskNotices(): void {
         const only = tasks.length === 1 ? tasks[0] : undefined;
         toast({
           title: only ? `New task: ${only.title}` : formatCount(tasks.length, 'new task'),
-          onPress: () =>
-            only
-              ? navigation.navigate('TaskDetail', { taskId: only.id })
-              : navigation.navigate('Home', { screen: 'Tasks' }),
+          onPress: only ? () => navigation.navigate('TaskDetail', { taskId: only.id }) : showTasks,
         });
       }),
-    [engine, navigation],
+    [engine, navigation, showTasks],
   );
 
   useEffect(

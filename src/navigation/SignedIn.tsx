@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SyncBanner } from '../components/sync/SyncBanner';
+import { dismissQuestion } from '../components/ui';
 import { useBackgroundTracking } from '../hooks/useBackgroundTracking';
 import { useCaptureRecovery } from '../hooks/useCaptureRecovery';
 import { useDraftRecovery } from '../hooks/useFieldDrafts';
@@ -86,7 +87,10 @@ export function SignedIn() {
       documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · Field Survey` }}
     >
       <Background />
-      <Stack.Navigator screenOptions={{ headerShadowVisible: false, headerBackButtonDisplayMode: 'minimal' }}>
+      <Stack.Navigator
+        screenListeners={{ blur: dismissQuestion }}
+        screenOptions={{ headerShadowVisible: false, headerBackButtonDisplayMode: 'minimal' }}
+      >
         <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
         {routes.map(([name, { component, title, noBanner }]) => (
           <Stack.Screen

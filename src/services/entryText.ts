@@ -24,7 +24,7 @@ const ACTIONS = { create: 'New', update: 'Changed', delete: 'Deleted' };
 
 const LABELS: Partial<Record<string, string>> = {
   assigneeId: 'Assignee',
-  dueAt: 'Due',
+  dueAt: 'Due date',
   rejectReason: 'Reason',
   serviceObjectId: 'Service Object',
   geometry: 'Shape',
@@ -41,7 +41,7 @@ const spelledOut = (name: string) =>
 const isReadable = ({ path }: FieldEdit) => path in LABELS || path.includes('.') || !/^id$|Ids?$/.test(path);
 
 /** "Photo, 1.2 MB", "Changed task". */
-export function entryKind(entry: Entry): string {
+function entryKind(entry: Entry): string {
   const capture = captureOf(entry);
   if (capture) return `${spelledOut(capture.type)}, ${formatBytes(capture.bytes)}`;
   const { action, entity } = operationOf(entry)!;
@@ -64,7 +64,7 @@ function plainText({ path, value }: FieldEdit, records: Records): string {
 }
 
 /** What an outbox item sets, as the person entered it. */
-export function entryValues(entry: Entry, records: Records): EntryValue[] {
+function entryValues(entry: Entry, records: Records): EntryValue[] {
   const operation = operationOf(entry);
   if (!operation || operation.action === 'delete') return [];
   const creating = operation.action === 'create';
@@ -88,4 +88,24 @@ export function entryValues(entry: Entry, records: Records): EntryValue[] {
       const label = def?.label ?? LABELS[name] ?? spelledOut(name === 'attributes' ? key : name);
       return { path: edit.path, label, text: text || 'Empty', lost: !!entry.lostFields?.includes(edit.path) };
     });
+}
+
+/** What the banner counts as one: a file, or all the changes to one record, oldest first. */
+export type Upload = [first: Entry, ...later: Entry[]];
+
+export function uploadsOf(waiting: readonly Entry[]): Upload[] {
+  const uploads = new Map<string, Upload>();
+  for (const entry of waiting) {
+    const { id } = targetOf(entry);
+    if (!uploads.get(id)?.push(entry)) uploads.set(id, [entry]);
+  }
+  return [...uploads.values()];
+}
+
+export const uploadKind = (upload: Upload): string => [...new Set(upload.map(entryKind))].join(' · ');
+
+/** The last value of each field that an upload sets. */
+export function uploadValues(upload: Upload, records: Records): EntryValue[] {
+  const values = upload.flatMap((entry) => entryValues(entry, records));
+  return [...new Map(values.map((value) => [value.path, value])).values()];
 }

@@ -1,6 +1,13 @@
-import { isActive, type FieldValue, type Task } from '../../domain';
+import {
+  isActive,
+  missingFields,
+  type CustomFieldDef,
+  type CustomFieldValue,
+  type FieldValue,
+  type Task,
+} from '../../domain';
 import { messageOf } from './api';
-import type { SyncEngine } from './sync';
+import type { Records, SyncEngine } from './sync';
 import { Signal, coalesced } from './sync/flow';
 import { parseStored } from './sync/storage';
 
@@ -16,6 +23,19 @@ export interface Draft {
   unread?: string;
   /** Why the edit could not be put in the outbox. */
   failure?: string;
+}
+
+export type DraftField = CustomFieldValue & Pick<Draft, 'unread' | 'failure'>;
+
+/** The fields that stand in the way of Complete: required and empty, or holding text that is not a number. */
+export function blockingFields(fields: DraftField[], records: Records): CustomFieldDef[] {
+  const findDef = (id: string) => records.get('fieldDef', id);
+  const missing = missingFields({ fields }, findDef);
+  return fields.flatMap(({ defId, unread }) => {
+    const def = findDef(defId);
+    const unreadable = unread !== undefined && def?.type === 'number' && !def.deleted;
+    return def && (unreadable || missing.includes(def)) ? def : [];
+  });
 }
 
 const keyOf = (taskId: string, defId: string) => `${PREFIX}${taskId}:${defId}`;

@@ -82,7 +82,7 @@ test('history tells who did what, newest first, and marks what is not sent', asy
   await screen.findByText(/created the task/);
   await setAirplaneMode(true);
   await press('Accept');
-  await screen.findByText(/ · waiting to be sent$/);
+  await screen.findByText(/ · waiting to send$/);
 
   const lines = () =>
     within(screen.getByTestId('task-history'))
@@ -98,7 +98,7 @@ test('history tells who did what, newest first, and marks what is not sent', asy
   ];
   expect(lines()).toEqual(expected);
   await setAirplaneMode(false);
-  await gone(/waiting to be sent$/);
+  await gone(/waiting to send$/);
   expect(lines()).toEqual(expected);
   await poll();
   expect(lines()).toEqual(expected);

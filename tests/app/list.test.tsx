@@ -86,7 +86,7 @@ test('filters narrow the list, and an empty result does not deny the tasks', asy
   await press('Clear filters');
   await row(/^Late, New, Overdue/);
 
-  await press('Dates');
+  await press('Due date');
   await press(formatLongDay(first));
   await press(formatLongDay(shiftDay(first, 2)));
   await press('Apply');

@@ -33,7 +33,7 @@ test('acceptance check 5: a photo that is not sent yet has a pin, which opens it
 
   await waitFor(() => expect(drawn('media')).toMatchObject([{ geometry: pointAt(SITE) }]));
   await tapMap(SITE);
-  await (await mapCard()).findByText(/Not sent yet/);
+  await (await mapCard()).findByText(/Waiting to send/);
   await press('Open photo');
   await screen.findByText('Photo 1 of 1');
 });

@@ -92,7 +92,11 @@ test('a change to one object rebuilds at most one part of its layer', () => {
 });
 
 test('no layer has the colour of a status', () => {
-  expect(layerColors.filter((color) => Object.values(statusColors).includes(color))).toEqual([]);
+  expect(
+    Object.values(layerColors)
+      .flat()
+      .filter((color) => Object.values(statusColors).includes(color)),
+  ).toEqual([]);
 });
 
 test('own position outlasts a failed fix, is dropped when stale, and comes back by itself', async () => {

@@ -18,12 +18,12 @@ async function beginTask() {
 
 test('a new task needs a title and an assignee, is due at the end of today, and a double tap makes one', async () => {
   await beginTask();
-  await press('Send task');
+  await press('Save and send');
   await screen.findByText('Give the task a title.');
   screen.getByText('Choose who does the task.');
   await type('Title', ' Read meter ');
   await assignTo(/^Wes Turner/);
-  const send = await screen.findByRole('button', { name: 'Send task', busy: false });
+  const send = await screen.findByRole('button', { name: 'Save and send', busy: false });
   fireEvent.press(send);
   fireEvent.press(send);
   const dueAt = todayAt(23, 59, 59, 999);
@@ -43,14 +43,14 @@ test('the editor works offline, with a time, a priority and fields from template
   await press('Add field');
   await press(/^Pressure/, 'radio');
   await type('Pressure', '1,500');
-  await press('Send task');
+  await press('Save and send');
   await screen.findByText(/could separate thousands/);
-  await screen.findByRole('button', { name: 'Send task', busy: false });
+  await screen.findByRole('button', { name: 'Save and send', busy: false });
 
   await type('Pressure', '');
-  await press('Send task');
+  await press('Save and send');
   await row(
-    /^Read meter, New, .*Not sent yet, 4 Mill Lane, Due today, 14:30, Vera Novak, Not on the phone yet/,
+    /^Read meter, New, .*Waiting to send, 4 Mill Lane, Due today, 14:30, Vera Novak, Not on the phone yet/,
   );
   screen.getByText(/^Saved on this device/);
   await setAirplaneMode(false);

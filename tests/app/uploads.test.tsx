@@ -52,7 +52,7 @@ test('offline work is counted, and what the dispatcher overrode stays readable',
   await type('Reason', 'Road closed');
   await press('Reject task');
   await screen.findByRole('button', { name: 'Offline, 1 pending upload' });
-  screen.getByText('Not sent yet');
+  screen.getByText('Waiting to send');
 
   await world.dispatcher.update('task', task, { status: 'cancelled' });
   await setAirplaneMode(false);
@@ -71,7 +71,11 @@ test('the steps that one cancellation overrode are dismissed together', async ()
   await press('Start');
   await statusIs('In progress');
   await press('Offline, 1 pending upload');
-  await screen.findByText('2 saved changes, sent in this order');
+  // One card, as the banner counts it, with the value that will stand.
+  await screen.findByText('Pending uploads');
+  screen.getByText('Waiting');
+  screen.getByText('In progress');
+  expect(screen.queryByText('Accepted')).toBeNull();
   await world.dispatcher.update('task', task, { status: 'cancelled' });
   await setAirplaneMode(false);
   await press('Dismiss 2 overridden changes');

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LIMITS, type AttributeDef } from '../../../domain';
+import { LIMITS, canEditObjects, type AttributeDef } from '../../../domain';
 import { useObjectName } from '../../hooks/useObjectName';
-import { useEngine, useRecord } from '../../hooks/workspace';
+import { useEngine, useMe, useRecord } from '../../hooks/workspace';
 import { objectDetails } from '../../services/map/objectDetails';
-import { space } from '../../theme';
+import { colors, space } from '../../theme';
 import { Button, IconButton, Labeled, Text, type FieldProps } from '../ui';
 import { ObjectPicker } from './ObjectPicker';
 import { ObjectRow } from './ObjectRow';
@@ -68,6 +68,8 @@ function ChosenObject({
   const navigation = useNavigation();
   const { records } = useEngine();
   const object = useRecord('object', objectId);
+  const layer = useRecord('layer', object?.layerId);
+  const me = useMe();
   const { name, exists } = useObjectName(objectId);
   const details = object ? objectDetails(object, columns, records) : [];
   return (
@@ -79,11 +81,14 @@ function ChosenObject({
           <ObjectRow
             name={name}
             details={details}
+            icon={layer && canEditObjects(me, layer) ? 'pencil-outline' : undefined}
             onPress={() => navigation.navigate('ObjectEditor', { objectId })}
           />
         )}
       </View>
-      {onRemove && <IconButton icon="close" label={`Remove ${name}`} onPress={onRemove} />}
+      {onRemove && (
+        <IconButton icon="close" label={`Remove ${name}`} color={colors.textMuted} onPress={onRemove} />
+      )}
     </View>
   );
 }

@@ -32,7 +32,7 @@ export function LayerSwitcher({ layers, withWorkers, hidden, onChange, onClose }
   return (
     <Sheet visible title="Layers" onClose={onClose}>
       <View>
-        {layers.map(({ id, name, geometryType }, at) => row(id, name, layerColor(at), geometryType))}
+        {layers.map((layer) => row(layer.id, layer.name, layerColor(layer, layers), layer.geometryType))}
         {layers.length === 0 && (
           <Text tone="muted">No layers yet. An administrator adds them in Settings.</Text>
         )}

@@ -14,6 +14,7 @@ import { useEngine, useMe } from '../../hooks/workspace';
 import { messageOf } from '../../services/api';
 import { newId } from '../../services/ids';
 import { readObjectForm, type ObjectEdits } from '../../services/map/objectForm';
+import { savedHint } from '../../services/taskText';
 import { ValueInput } from '../fields/ValueInput';
 import { Button, Callout, Page, Text, confirm, toast } from '../ui';
 import { LocationField } from './LocationField';
@@ -25,7 +26,8 @@ interface Props {
 }
 
 export function ObjectForm({ layer, object }: Props) {
-  const { writes } = useEngine();
+  const engine = useEngine();
+  const { writes } = engine;
   const me = useMe();
   const editable = canEditObjects(me, layer);
   // The object as it was when the form opened: what others change meanwhile can conflict.
@@ -51,7 +53,7 @@ export function ObjectForm({ layer, object }: Props) {
     } catch (error) {
       return setFailure(messageOf(error));
     }
-    toast({ kind: 'success', title });
+    toast({ kind: 'success', title, detail: savedHint(engine.status) });
     leave();
   }
 
@@ -82,7 +84,7 @@ export function ObjectForm({ layer, object }: Props) {
           <Callout kind="error" message={notice} />
         </View>
       )}
-      <Button label="Save" grow onPress={save} />
+      <Button label="Save" icon="check" grow onPress={save} />
     </>
   );
 
@@ -121,7 +123,12 @@ export function ObjectForm({ layer, object }: Props) {
         />
       )}
       {seen && canAdminister(me) && (
-        <Button label="Delete object" variant="danger" onPress={() => remove(seen.id)} />
+        <Button
+          label="Delete object"
+          variant="danger"
+          icon="delete-outline"
+          onPress={() => remove(seen.id)}
+        />
       )}
     </Page>
   );

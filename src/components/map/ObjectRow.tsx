@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, space } from '../../theme';
-import { Icon, Text, Touchable } from '../ui';
+import { Icon, Text, Touchable, type IconName } from '../ui';
 
 interface Props {
   name: string;
   details: readonly string[];
+  icon?: IconName;
   onPress: () => void;
 }
 
-export function ObjectRow({ name, details, onPress }: Props) {
+export function ObjectRow({ name, details, icon = 'chevron-right', onPress }: Props) {
   return (
     <Touchable style={styles.row} onPress={onPress}>
       <View style={styles.words}>
@@ -21,7 +22,7 @@ export function ObjectRow({ name, details, onPress }: Props) {
           </Text>
         )}
       </View>
-      <Icon name="chevron-right" size={22} />
+      <Icon name={icon} size={22} />
     </Touchable>
   );
 }

@@ -5,10 +5,12 @@ import { useNow } from '../../hooks/useNow';
 import { useObjectName } from '../../hooks/useObjectName';
 import { useEngine, useMe, useRecord } from '../../hooks/workspace';
 import type { Hit } from '../../services/map/hits';
+import { dueText } from '../../services/taskText';
 import { valueText } from '../../services/valueText';
 import { sizes, space, statusColors } from '../../theme';
 import { formatAge, formatDateTime } from '../../utils/dates';
 import { Thumbnail } from '../media/Thumbnail';
+import { UPLOAD_STATES, nounOf } from '../media/words';
 import { Button, InfoRow, Text } from '../ui';
 import { CardFrame } from './CardFrame';
 
@@ -18,6 +20,8 @@ interface Props {
 }
 
 const GONE = 'No longer on the map';
+/** The map is often opened from the very task or photo, which must not pile up a second time. */
+const BACK_IF_OPEN = { pop: true };
 
 function ObjectCard({ id, onClose }: Props) {
   const navigation = useNavigation();
@@ -65,7 +69,7 @@ function TaskCard({ id, onClose }: Props) {
   const me = useMe();
   if (!task) return <CardFrame title={GONE} onClose={onClose} />;
   const { title, status, address, dueAt } = task;
-  const facts = [address, `Due ${formatDateTime(dueAt)}`, assignee?.id !== me.id && assignee?.name];
+  const facts = [address, `Due ${dueText(dueAt)}`, assignee?.id !== me.id && assignee?.name];
   return (
     <CardFrame
       title={title}
@@ -74,7 +78,11 @@ function TaskCard({ id, onClose }: Props) {
       onClose={onClose}
     >
       <Text tone="muted">{facts.filter(Boolean).join(' · ')}</Text>
-      <Button compact label="Open task" onPress={() => navigation.navigate('TaskDetail', { taskId: id })} />
+      <Button
+        compact
+        label="Open task"
+        onPress={() => navigation.navigate('TaskDetail', { taskId: id }, BACK_IF_OPEN)}
+      />
     </CardFrame>
   );
 }
@@ -86,16 +94,12 @@ function MediaCard({ id, onClose }: Props) {
   if (!media || !task) return <CardFrame title={GONE} onClose={onClose} />;
   const { taskId, type, takenAt, uploadState } = media;
   return (
-    <CardFrame
-      title={task.title}
-      caption={`${type === 'photo' ? 'Photo' : 'Video'} taken here`}
-      onClose={onClose}
-    >
+    <CardFrame title={task.title} caption={`${nounOf(media)} taken here`} onClose={onClose}>
       <View style={styles.row}>
         <Thumbnail media={media} size={sizes.control} />
         <Text tone="muted" style={styles.shrink}>
           {formatDateTime(takenAt)}
-          {uploadState !== 'done' && ' · Not sent yet'}
+          {uploadState !== 'done' && ` · ${UPLOAD_STATES[uploadState].label}`}
         </Text>
       </View>
       <View style={styles.row}>
@@ -103,14 +107,14 @@ function MediaCard({ id, onClose }: Props) {
           compact
           grow
           label={`Open ${type}`}
-          onPress={() => navigation.navigate('MediaViewer', { taskId, mediaId: id })}
+          onPress={() => navigation.navigate('MediaViewer', { taskId, mediaId: id }, BACK_IF_OPEN)}
         />
         <Button
           compact
           grow
           variant="secondary"
           label="Open task"
-          onPress={() => navigation.navigate('TaskDetail', { taskId })}
+          onPress={() => navigation.navigate('TaskDetail', { taskId }, BACK_IF_OPEN)}
         />
       </View>
     </CardFrame>

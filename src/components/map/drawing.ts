@@ -79,7 +79,7 @@ export function styleLayersOf(source: MapSource): StyleLayer[] {
     type: 'line',
     filter: only('LineString', 'Polygon'),
     layout: { 'line-cap': 'round', 'line-join': 'round' },
-    paint: { 'line-color': color, 'line-width': sized(source, kind && shape === 'polygon' ? 1.5 : 3) },
+    paint: { 'line-color': color, 'line-width': sized(source, kind && shape === 'polygon' ? 1 : 3) },
   };
   const points = pointLayersOf(source);
   return shape ? { point: points, line: [line], polygon: [fill, line] }[shape] : [fill, line, ...points];

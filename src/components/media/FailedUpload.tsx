@@ -1,12 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import type { Media } from '../../../domain';
 import { useEngine, useSyncStatus } from '../../hooks/workspace';
-import { messageOf } from '../../services/api';
 import { space } from '../../theme';
-import { Button, Callout, confirm, toast } from '../ui';
+import { showFailure } from '../sync/showFailure';
+import { Button, Callout, confirm } from '../ui';
 import { nounOf, whenOf } from './words';
-
-const report = (error: unknown) => toast({ kind: 'error', title: messageOf(error) });
 
 export function FailedUpload({ media }: { media: Media }) {
   const engine = useEngine();
@@ -19,7 +17,7 @@ export function FailedUpload({ media }: { media: Media }) {
       confirmLabel: 'Remove',
       destructive: true,
     });
-    if (sure) await engine.dismiss(media.id).catch(report);
+    if (sure) await engine.dismiss(media.id).catch(showFailure);
   }
 
   return (
@@ -35,7 +33,7 @@ export function FailedUpload({ media }: { media: Media }) {
           variant="secondary"
           compact
           grow
-          onPress={() => engine.retry(media.id).catch(report)}
+          onPress={() => engine.retry(media.id).catch(showFailure)}
         />
         <Button label="Remove" variant="danger" compact grow onPress={remove} />
       </View>

@@ -1,9 +1,9 @@
 import { useShallow } from 'zustand/react/shallow';
 import { useEngine, useSyncStatus } from '../../hooks/workspace';
-import { messageOf } from '../../services/api';
 import { targetOf, type Entry } from '../../services/sync';
 import { formatAmount } from '../../utils/format';
-import { Button, toast } from '../ui';
+import { Button } from '../ui';
+import { showFailure } from './showFailure';
 
 /** The server keeps what these lost in their task's history, so dismissing them erases nothing. */
 const isInHistory = (entry: Entry) => entry.state === 'overridden' && targetOf(entry).kind === 'task';
@@ -18,7 +18,7 @@ export function DismissOverridden() {
     try {
       for (const { key } of overridden) await engine.dismiss(key);
     } catch (error) {
-      toast({ kind: 'error', title: messageOf(error) });
+      showFailure(error);
     }
   }
   return (

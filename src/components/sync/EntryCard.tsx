@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useEngine, useSyncStatus } from '../../hooks/workspace';
-import { messageOf } from '../../services/api';
-import { entryKind, entryValues } from '../../services/entryText';
-import { isNotice, isOnlyHere, isWaiting, type Entry } from '../../services/sync';
+import { uploadKind, uploadValues, type Upload } from '../../services/entryText';
+import { isNotice, isOnlyHere, isWaiting } from '../../services/sync';
 import { colors, space } from '../../theme';
 import { formatDateTime, formatDuration } from '../../utils/dates';
 import { formatCount } from '../../utils/format';
-import { Badge, Button, Card, InfoRow, ProgressBar, Text, confirm, toast } from '../ui';
+import { Badge, Button, Card, InfoRow, ProgressBar, Text, confirm } from '../ui';
+import { showFailure } from './showFailure';
 
 const STATES = {
-  waiting: { label: 'Waiting', color: colors.info },
+  waiting: { label: 'Waiting', color: colors.warning },
   sent: { label: 'Sent', color: colors.success },
   overridden: { label: 'Overridden', color: colors.warning },
   refused: { label: 'Refused', color: colors.error },
@@ -18,21 +18,22 @@ const STATES = {
 };
 const MOST_VALUES = 100;
 
-const showFailure = (error: unknown) => toast({ kind: 'error', title: messageOf(error) });
-
 function NextTry({ at }: { at: number }) {
   const wait = at - useNow(1_000);
   return <Text tone="muted">{wait < 1_000 ? 'Next try now' : `Next try in ${formatDuration(wait)}`}</Text>;
 }
 
-/** One outbox item: what it holds, where it stands, and what can be done about it. */
-export function EntryCard({ entry }: { entry: Entry }) {
+/** One upload or notice: what it holds, where it stands, and what can be done about it. */
+export function EntryCard({ upload }: { upload: Upload }) {
+  const [entry] = upload;
   const engine = useEngine();
-  const progress = useSyncStatus(({ sending }) => (sending?.key === entry.key ? sending.progress : null));
+  const progress = useSyncStatus(({ sending }) =>
+    sending && upload.some(({ key }) => key === sending.key) ? sending.progress : null,
+  );
   const retryAt = useSyncStatus((status) =>
     isWaiting(entry) && entry.attempts > 0 ? status.nextRetryAt : null,
   );
-  const values = entryValues(entry, engine.records);
+  const values = uploadValues(upload, engine.records);
   const { label, color } = STATES[entry.state];
 
   async function dismiss() {
@@ -54,10 +55,10 @@ export function EntryCard({ entry }: { entry: Entry }) {
         <View style={styles.words}>
           <Text variant="heading">{entry.subject}</Text>
           <Text variant="caption" tone="muted">
-            {`${entryKind(entry)} · ${formatDateTime(entry.item.createdAt)}`}
+            {`${uploadKind(upload)} · ${formatDateTime(entry.item.createdAt)}`}
           </Text>
         </View>
-        <Badge label={progress === null ? label : 'Sending'} color={color} />
+        <Badge {...(progress === null ? { label, color } : { label: 'Sending', color: colors.info })} />
       </View>
       {progress ? <ProgressBar value={progress} label={`Sending ${entry.subject}`} /> : null}
       {values.length > 0 && (

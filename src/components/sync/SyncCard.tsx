@@ -15,12 +15,12 @@ function lookOf({ pending, noticeText, offline, problem }: ReturnType<typeof use
     return {
       icon: 'cloud-upload-outline',
       color: colors.warning,
-      title: `${formatCount(pending, 'item')} waiting to be sent`,
+      title: `${formatCount(pending, 'upload')} waiting to send`,
     };
   if (noticeText)
     return { icon: 'alert-circle-outline', color: colors.error, title: 'Some work did not go through' };
   if (offline || problem)
-    return { icon: 'cloud-off-outline', color: colors.warning, title: 'Nothing is waiting to be sent' };
+    return { icon: 'cloud-off-outline', color: colors.warning, title: 'Nothing is waiting to send' };
   return { icon: 'cloud-check-outline', color: colors.success, title: 'Everything is sent' };
 }
 

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LIMITS, PRIORITIES, centreOf, sameValue } from '../../../domain';
 import { useNow } from '../../hooks/useNow';
 import { useEngine } from '../../hooks/workspace';
@@ -60,25 +60,29 @@ export function When({ form, set, errors, mark }: Props) {
   if (understood || past) hint = `Due ${dueText(dueAt)}${past ? ', which has already passed' : ''}.`;
   return (
     <Section title="When" gap={space.md}>
-      <DateField
-        label="Due date"
-        required
-        clearable={false}
-        value={form.dueDay}
-        onChange={(dueDay) => dueDay && set({ dueDay })}
-      />
-      <View ref={mark('dueTime')} collapsable={false}>
-        <TextField
-          label="Due time"
-          placeholder="End of day"
-          hint={hint}
-          keyboardType="numbers-and-punctuation"
-          autoCorrect={false}
-          maxLength={12}
-          value={form.dueTime}
-          error={errors?.dueTime}
-          onChangeText={(dueTime) => set({ dueTime })}
-        />
+      <View style={styles.pair}>
+        <View style={styles.half}>
+          <DateField
+            label="Due date"
+            required
+            clearable={false}
+            value={form.dueDay}
+            onChange={(dueDay) => dueDay && set({ dueDay })}
+          />
+        </View>{' '}
+        <View ref={mark('dueTime')} collapsable={false} style={styles.half}>
+          <TextField
+            label="Due time"
+            placeholder="End of day"
+            hint={hint}
+            keyboardType="numbers-and-punctuation"
+            autoCorrect={false}
+            maxLength={12}
+            value={form.dueTime}
+            error={errors?.dueTime}
+            onChangeText={(dueTime) => set({ dueTime })}
+          />
+        </View>
       </View>
       <ChoiceChips
         label="Priority"
@@ -117,3 +121,8 @@ export function Where({ form, set }: Props) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  half: { flexGrow: 1, flexBasis: 200 },
+});

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { isFilled } from '../../../domain';
-import type { DraftField, FieldDrafts } from '../../hooks/useFieldDrafts';
+import type { FieldDrafts } from '../../hooks/useFieldDrafts';
 import { useRecord, useRecords } from '../../hooks/workspace';
+import type { DraftField } from '../../services/typing';
 import { valueText } from '../../services/valueText';
 import { space } from '../../theme';
 import { ValueInput } from '../fields/ValueInput';

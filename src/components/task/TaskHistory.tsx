@@ -41,7 +41,7 @@ const HistoryLine = memo(function HistoryLine({ item, last }: { item: HistoryIte
         </Text>
         <Text variant="caption" tone="muted">
           {formatDateTime(item.at)}
-          {item.unsent ? ' · waiting to be sent' : ''}
+          {item.unsent ? ' · waiting to send' : ''}
         </Text>
       </View>
     </View>

@@ -62,7 +62,7 @@ export const TaskSummary = memo(function TaskSummary({ task }: { task: Task }) {
         )}
         {task.serviceObjectId && <ServiceObjectRow objectId={task.serviceObjectId} />}
         {dispatches && <InfoRow label="Assigned to" value={assignee?.name ?? 'Unknown'} />}
-        <InfoRow label="Due" value={dueText(task.dueAt)} tone={overdue ? 'error' : undefined} />
+        <InfoRow label="Due date" value={dueText(task.dueAt)} tone={overdue ? 'error' : undefined} />
         {task.completedAt && <InfoRow label="Completed" value={formatDateTime(task.completedAt)} />}
         <InfoRow
           label="Priority"

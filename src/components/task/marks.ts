@@ -11,7 +11,7 @@ export interface Mark {
 }
 
 export const OVERDUE: Mark = { icon: 'clock-alert-outline', label: 'Overdue', color: colors.error };
-export const UNSENT: Mark = { icon: 'cloud-upload-outline', label: 'Not sent yet', color: colors.warning };
+export const UNSENT: Mark = { icon: 'cloud-upload-outline', label: 'Waiting to send', color: colors.warning };
 
 export const PRIORITY_MARKS: Partial<Record<Task['priority'], Mark>> = {
   high: { icon: 'arrow-up', label: 'High priority', color: colors.error },

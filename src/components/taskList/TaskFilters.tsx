@@ -41,10 +41,21 @@ export function TaskFilters({ filter, onChange, groups, board }: Props) {
           />
         ))}
       </ChipRow>
-      <ChipRow label="More filters" inset={space.md} wrap={wrap}>
+      <ChipRow
+        label={board ? 'Filter by assignee and due date' : 'Filter by due date'}
+        inset={space.md}
+        wrap={wrap}
+      >
         {board && (
           <AssigneeChip value={filter.assigneeId} onChange={(assigneeId) => onChange({ assigneeId })} />
         )}
+        <Chip
+          role={range ? 'checkbox' : 'button'}
+          icon={range ? 'close' : 'calendar-range'}
+          label={range ? formatDayRange(range) : 'Due date'}
+          selected={range !== null}
+          onPress={() => (range ? onChange({ due: null }) : setPickingDates(true))}
+        />
         {DUE_CHOICES.map(({ due, label }) => (
           <Chip
             key={due}
@@ -53,13 +64,6 @@ export function TaskFilters({ filter, onChange, groups, board }: Props) {
             onPress={() => onChange({ due: filter.due === due ? null : due })}
           />
         ))}
-        <Chip
-          role={range ? 'checkbox' : 'button'}
-          icon={range ? 'close' : 'calendar-range'}
-          label={range ? formatDayRange(range) : 'Dates'}
-          selected={range !== null}
-          onPress={() => (range ? onChange({ due: null }) : setPickingDates(true))}
-        />
       </ChipRow>
       <DateRangeDialog
         visible={pickingDates}

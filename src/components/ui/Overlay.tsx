@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, sizes, space } from '../../theme';
 import { IconButton } from './IconButton';
@@ -40,12 +41,17 @@ export function Overlay({
   testID,
 }: Props) {
   const insets = useSafeAreaInsets();
+  // A browser's Back button can change the screen beneath an open panel.
+  const screen = useContext(NavigationContext);
+  useEffect(() => screen?.addListener('blur', () => onClose()), [screen, onClose]);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      // iOS does not show a modal while the last one is still fading out.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
     >

@@ -12,6 +12,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../../theme';
+import { useWideLayout } from './useWideLayout';
 
 interface Props {
   children: ReactNode;
@@ -42,6 +43,7 @@ export function Page({
   testID,
 }: Props) {
   const insets = useSafeAreaInsets();
+  const wide = useWideLayout();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottom = aboveTabBar ? 0 : insets.bottom;
   const contentBottom = actions ? 0 : bottom;
@@ -87,7 +89,9 @@ export function Page({
         )}
         {actions ? (
           <View style={[styles.bar, { paddingBottom: bottom }]}>
-            <View style={[styles.column, styles.actions]}>{actions}</View>
+            <View style={column}>
+              <View style={[styles.actions, wide && styles.deskActions]}>{actions}</View>
+            </View>
           </View>
         ) : null}
       </KeyboardAvoidingView>
@@ -102,11 +106,11 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: space.md, gap: space.md },
   bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border },
   actions: {
-    maxWidth: sizes.readable,
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm + space.xs,
   },
+  deskActions: { width: sizes.dialog, alignSelf: 'flex-end' },
 });

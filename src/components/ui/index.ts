@@ -7,7 +7,7 @@ export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { ChoiceChips, type Option } from './ChoiceChips';
 export { Columns } from './Columns';
-export { confirm, ConfirmHost } from './confirm';
+export { confirm, ConfirmHost, dismissQuestion } from './confirm';
 export { DateField } from './DateField';
 export { DateRangeDialog } from './DateRangeDialog';
 export { Dialog } from './Dialog';

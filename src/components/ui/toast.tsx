@@ -14,6 +14,8 @@ interface Notice {
   title: string;
   detail?: string;
   onPress?: () => void;
+  /** For trouble that the screen itself goes on showing. */
+  brief?: boolean;
 }
 
 const READING_MS = 3_000;
@@ -39,7 +41,7 @@ function showNext(): void {
 export function toast(notice: Notice): void {
   if (notice.onPress && reading) return void (reading.next = notice);
   if (notice.onPress) reading = { timer: setTimeout(showNext, READING_MS) };
-  const calm = notice.kind !== 'error' && notice.kind !== 'warning' && !notice.onPress;
+  const calm = notice.brief ?? (notice.kind !== 'error' && notice.kind !== 'warning' && !notice.onPress);
   // At the bottom it hides neither the back button nor the banner, but a keyboard would hide it there.
   const position = Keyboard.isVisible() ? 'top' : 'bottom';
   Toast.show({ type: 'notice', props: notice, position, visibilityTime: calm ? READING_MS : 7_000 });

@@ -11,5 +11,5 @@ export type MapParams = {
 
 export const mapRoutes: RouteDefs<MapParams> = {
   MapFocus: { component: MapFocus, title: 'Map', path: 'on-map' },
-  ObjectEditor: { component: ObjectEditor, title: 'Object', path: 'object/:objectId?' },
+  ObjectEditor: { component: ObjectEditor, title: 'Object editor', path: 'object/:objectId?' },
 };

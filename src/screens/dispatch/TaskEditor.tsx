@@ -71,7 +71,7 @@ function Editor({ task }: { task: Task | undefined }) {
       actions={
         <Button
           grow
-          label={seen ? 'Save' : 'Send task'}
+          label={seen ? 'Save' : 'Save and send'}
           icon={seen ? 'check' : 'send'}
           disabled={!!closed}
           onPress={save}

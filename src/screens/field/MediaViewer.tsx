@@ -4,26 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MediaCaption } from '../../components/media/MediaCaption';
 import { MediaPager } from '../../components/media/MediaPager';
 import { nounOf } from '../../components/media/words';
-import { Button, EmptyState, IconButton, Loading } from '../../components/ui';
+import { Unavailable } from '../../components/sync/Unavailable';
+import { Button, IconButton } from '../../components/ui';
 import { useArrowKeys } from '../../hooks/useArrowKeys';
 import { useSite, useTaskMedia } from '../../hooks/useMedia';
-import { useRecord, useSyncStatus } from '../../hooks/workspace';
+import { useRecord } from '../../hooks/workspace';
 import { useParams } from '../../navigation/params';
 import { colors, sizes, space } from '../../theme';
-
-function Absent() {
-  const arriving = useSyncStatus(
-    ({ loaded, syncedAt, pulling }) => loaded !== 'all' || (pulling && !syncedAt),
-  );
-  if (arriving) return <Loading />;
-  return (
-    <EmptyState
-      icon="image-off-outline"
-      title="This photo or video is not here"
-      hint="Go back to the task to see what it has."
-    />
-  );
-}
 
 export function MediaViewer() {
   const navigation = useNavigation();
@@ -39,7 +26,14 @@ export function MediaViewer() {
     if (next) navigation.dispatch(CommonActions.setParams({ mediaId: next.id }));
   }
   useArrowKeys((step) => turnTo(index + step));
-  if (!media) return <Absent />;
+  if (!media)
+    return (
+      <Unavailable
+        icon="image-off-outline"
+        title="This photo or video is not here"
+        hint="Go back to the task to see what it has."
+      />
+    );
 
   return (
     <View style={styles.screen}>
@@ -71,7 +65,7 @@ export function MediaViewer() {
             variant="secondary"
             compact
             disabled={media.lat === null}
-            onPress={() => navigation.navigate('MapFocus', { mediaId })}
+            onPress={() => navigation.navigate('MapFocus', { mediaId }, { pop: true })}
             style={styles.map}
           />
         </View>

@@ -1,6 +1,6 @@
 import { MESSAGES } from '../../../domain';
 import { ObjectForm } from '../../components/map/ObjectForm';
-import { EmptyState } from '../../components/ui';
+import { Unavailable } from '../../components/sync/Unavailable';
 import { useRecord } from '../../hooks/workspace';
 import { useParams } from '../../navigation/params';
 
@@ -11,21 +11,20 @@ export function ObjectEditor() {
   const object = useRecord('object', objectId);
   const layer = useRecord('layer', object?.layerId ?? layerId);
 
-  if (object?.deleted || layer?.deleted)
-    return <EmptyState icon={ICON} title={MESSAGES.objectDeleted} hint="Go back and choose another." />;
+  if (object?.deleted || layer?.deleted) return <Unavailable icon={ICON} title={MESSAGES.objectDeleted} />;
   if (!layer || (objectId && !object))
     return (
-      <EmptyState
+      <Unavailable
         icon={ICON}
-        title="This object is not on this device."
+        title="This object is not on this device"
         hint="It shows here once it has synced."
       />
     );
   if (!object && layer.geometryType !== 'point')
     return (
-      <EmptyState
+      <Unavailable
         icon={ICON}
-        title="Only points can be added here."
+        title="Only points can be added here"
         hint="Import lines and areas in Settings › Layers."
       />
     );

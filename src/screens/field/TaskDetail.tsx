@@ -1,6 +1,6 @@
-import { memo, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { isActive, missingFields, movesFor, type Task, type TaskStatus } from '../../../domain';
+import { isActive, movesFor, type Task } from '../../../domain';
 import { MediaSection } from '../../components/media/MediaSection';
 import { DispatcherActions } from '../../components/task/DispatcherActions';
 import { RejectDialog } from '../../components/task/RejectDialog';
@@ -9,12 +9,12 @@ import { TaskHistory } from '../../components/task/TaskHistory';
 import { TaskSummary } from '../../components/task/TaskSummary';
 import { TaskUnavailable } from '../../components/task/TaskUnavailable';
 import { WorkActions } from '../../components/task/WorkActions';
-import { Columns, Page, toast, useReveal } from '../../components/ui';
+import { Button, Columns, Page, useReveal } from '../../components/ui';
 import { useFieldDrafts } from '../../hooks/useFieldDrafts';
-import { useEngine, useMe, useRecord } from '../../hooks/workspace';
+import { useShowTasks } from '../../hooks/useShowTasks';
+import { useTaskMoves } from '../../hooks/useTaskMoves';
+import { useMe, useRecord } from '../../hooks/workspace';
 import { useParams } from '../../navigation/params';
-import { messageOf } from '../../services/api';
-import { savedHint } from '../../services/taskText';
 import { sizes } from '../../theme';
 
 // A keystroke redraws the fields, and not the thumbnails.
@@ -27,59 +27,26 @@ export function TaskDetail() {
 
 function OpenTask({ task }: { task: Task }) {
   const me = useMe();
-  const engine = useEngine();
+  const showTasks = useShowTasks();
   const drafts = useFieldDrafts(task);
   const { page, content, mark, reveal } = useReveal();
-  const [demanded, setDemanded] = useState(false);
+  const { move, reject, demanded, finished } = useTaskMoves(task, drafts, reveal);
   const [rejecting, setRejecting] = useState(false);
   const working = task.assigneeId === me.id && isActive(task);
   const dispatching = movesFor(me, task).includes('cancelled');
 
-  /** Marks and shows the fields that stand in the way of Complete. Returns whether there are any. */
-  function showBlockers(): boolean {
-    const findDef = (id: string) => engine.records.get('fieldDef', id);
-    const missing = missingFields(drafts, findDef);
-    const blockers = drafts.fields.flatMap(({ defId, unread }) => {
-      const def = findDef(defId);
-      const unreadable = unread !== undefined && def?.type === 'number' && !def.deleted;
-      return def && (unreadable || missing.includes(def)) ? def : [];
-    });
-    if (!blockers[0]) return false;
-    setDemanded(true);
-    reveal(blockers[0].id);
-    const detail = blockers.map(({ label }) => label).join(', ');
-    toast({ kind: 'warning', title: 'Fill in the marked fields first', detail });
-    return true;
-  }
-
-  async function move(status: TaskStatus) {
-    if (status === 'done' && showBlockers()) return;
-    const title = status === 'done' ? 'Task not completed' : 'Status not changed';
-    if (!(await drafts.commit()))
-      return toast({ kind: 'error', title, detail: 'A field could not be saved. Try it again first.' });
-    try {
-      await engine.writes.update('task', task, { status });
-      if (status === 'done')
-        toast({ kind: 'success', title: 'Task completed', detail: savedHint(engine.status) });
-    } catch (error) {
-      const media = engine.records.childrenOf('media', task.id);
-      if (status === 'done' && media.some(({ uploadState }) => uploadState === 'failed')) reveal('media');
-      toast({ kind: 'error', title, detail: messageOf(error) });
-    }
-  }
-
-  async function reject(rejectReason: string) {
-    await drafts.commit();
-    await engine.writes.update('task', task, { status: 'rejected', rejectReason });
-  }
+  // The new status is at the top, and the last field or photo far below it.
+  useEffect(() => void (finished && page.current?.scrollTo({ y: 0 })), [finished, page]);
 
   const office = dispatching && <DispatcherActions taskId={task.id} onCancel={() => move('cancelled')} />;
   const work = working && (
     <WorkActions status={task.status} onMove={move} onReject={() => setRejecting(true)} />
   );
 
+  const back = finished && <Button grow label="Back to tasks" variant="secondary" onPress={showTasks} />;
+
   return (
-    <Page ref={page} maxWidth={sizes.spread} actions={work || office}>
+    <Page ref={page} maxWidth={sizes.spread} actions={work || office || back}>
       <Columns
         ref={content}
         first={

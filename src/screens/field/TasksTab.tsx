@@ -44,9 +44,10 @@ export function TasksTab() {
         <View style={styles.head}>
           <View style={styles.title}>
             <Text role="heading" aria-level={1} variant="title" style={styles.shrink}>
-              {desk ? 'Dispatcher board' : 'Tasks'}
+              {board ? 'Dispatcher board' : 'Tasks'}
             </Text>
-            {total > 0 && <CountPill count={shown.length} />}
+            {/* A phone has no room for it beside the board's title and button. */}
+            {total > 0 && (desk || !board) && <CountPill count={shown.length} />}
           </View>
           {desk && search}
           <IconButton icon="refresh" label="Refresh" onPress={refresh} />

@@ -6,27 +6,27 @@ import { EntryCard } from '../../components/sync/EntryCard';
 import { SyncCard } from '../../components/sync/SyncCard';
 import { EmptyState, Page, Text } from '../../components/ui';
 import { useSyncStatus } from '../../hooks/workspace';
-import { isNotice, isWaiting, type Entry } from '../../services/sync';
+import { uploadsOf, type Upload } from '../../services/entryText';
+import { isNotice, isWaiting } from '../../services/sync';
 import { space } from '../../theme';
-import { formatCount } from '../../utils/format';
 
-const under = (heading: string, entries: Entry[]) => (entries.length > 0 ? [heading, ...entries] : []);
+const under = (heading: string, uploads: Upload[]) => (uploads.length > 0 ? [heading, ...uploads] : []);
 
 /** What waits to be sent, and what did not go through as it was made. */
 export function Uploads() {
   const entries = useSyncStatus((status) => status.entries);
   const items = useMemo(() => {
-    const waiting = entries.filter(isWaiting);
+    const notices = entries.filter(isNotice).map((entry): Upload => [entry]);
     return [
-      ...under('To review', entries.filter(isNotice)),
-      ...under(`${formatCount(waiting.length, 'saved change')}, sent in this order`, waiting),
+      ...under('To review', notices),
+      ...under('Pending uploads', uploadsOf(entries.filter(isWaiting))),
     ];
   }, [entries]);
   return (
     <Page scroll={false}>
       <FlashList
         data={items}
-        keyExtractor={(item) => (typeof item === 'string' ? item : item.key)}
+        keyExtractor={(item) => (typeof item === 'string' ? item : item[0].key)}
         getItemType={(item) => typeof item}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
@@ -38,7 +38,7 @@ export function Uploads() {
         }
         ListEmptyComponent={
           <EmptyState
-            icon="tray"
+            icon="cloud-upload-outline"
             title="Nothing is waiting."
             hint="Work that you save without a signal waits here until it is sent."
           />
@@ -49,7 +49,7 @@ export function Uploads() {
               {item}
             </Text>
           ) : (
-            <EntryCard entry={item} />
+            <EntryCard upload={item} />
           )
         }
       />

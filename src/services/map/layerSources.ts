@@ -28,7 +28,12 @@ function partOf(objects: readonly LayerObject[], before: Part | undefined): Part
   };
 }
 
-export const layerColor = (index: number): string => layerColors[index % layerColors.length]!;
+/** Layers of one shape take that shape's colours in their order. */
+export function layerColor(layer: Layer, layers: readonly Layer[]): string {
+  const choices = layerColors[layer.geometryType];
+  const alike = layers.filter(({ geometryType }) => geometryType === layer.geometryType);
+  return choices[alike.indexOf(layer) % choices.length]!;
+}
 
 /** Deleted objects keep their place in `objects` and new ones join its end, so a change touches one part. */
 export function layerSources(layer: Layer, objects: readonly LayerObject[], color: string): MapSource[] {
