@@ -97,7 +97,7 @@ test("a directory edited offline keeps a colleague's item, and an item in use go
   await press('Remove item 1');
   await press('Save');
   await screen.findByText('0 items');
-  await screen.findByText('Not sent yet');
+  await screen.findByText('Waiting to send');
   await world.sysAdmin.update('directory', directory, { items: [buried] });
   await setAirplaneMode(false);
   await screen.findByText('1 item · 1 inactive');
