@@ -50,6 +50,7 @@ test('a link’s page spends nothing until a tap, and its code reaches no addres
 
   await button(scanner, 'Continue here').click();
   await expect(shown(scanner, /already used/)).toBeVisible();
+  await expectAccessible(scanner);
   expect([...server.requests, ...server.logLines].join()).not.toContain(code);
 });
 
@@ -68,6 +69,7 @@ test('"Open in the app" hands over the code unspent, and offers it for pasting',
   await button(page, 'Open in the app').click({ noWaitAfter: true });
   expect((await asked).url).toBe(`fieldsurvey://link?code=${code}`);
   await expect(shown(page, code)).toBeVisible();
+  await expectAccessible(page);
   expect((await redeem(code)).status).toBe(200);
 });
 
@@ -140,5 +142,23 @@ test('no access locks the page until it returns', async ({ open, crew, server })
   await expectAccessible(page);
   await setAccess(true);
   await page.reload();
+  await expect(home(page)).toBeVisible();
+});
+
+test('storage that cannot be read says so, and trying again finds the sign-in', async ({ open, crew }) => {
+  const page = await open(crew.worker);
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    window.mendStorage = () => void (Storage.prototype.getItem = getItem);
+    Storage.prototype.getItem = function (key) {
+      if (key.includes('token')) throw new Error('Access is denied.');
+      return getItem.call(this, key);
+    };
+  });
+  await page.reload();
+  await expect(shown(page, /storage is not available/)).toBeVisible();
+  await expectAccessible(page);
+  await page.evaluate(() => window.mendStorage());
+  await button(page, 'Try again').click();
   await expect(home(page)).toBeVisible();
 });

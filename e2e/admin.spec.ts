@@ -38,6 +38,14 @@ test('an address opens an administration screen only for those who may use it', 
       await expect(page.getByRole('tab', { name: 'Tasks' })).toHaveAttribute('aria-selected', 'true');
     }
     if (person !== crew.admin) continue;
+    for (const [id, text] of [
+      [crew.sysAdmin.id, /^Only a System Administrator/],
+      [randomUUID(), /^This user is not on this device/],
+    ]) {
+      await page.goto(`/settings/users/edit?id=${id}`);
+      await expect(shown(page, text)).toBeVisible();
+      await expectAccessible(page);
+    }
     await page.goto('/settings/directories');
     await expect(shown(page, 'No directories yet.')).toBeVisible();
   }

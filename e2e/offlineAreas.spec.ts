@@ -99,6 +99,8 @@ test('the map draws a downloaded area with no signal, until the area is deleted'
 
   await page.goto('/offline-areas');
   await button(page, 'Delete: Area 1').click();
+  await expect(button(page, 'Delete area')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Delete area').click();
   await expect(shown(page, 'No offline areas yet.')).toBeVisible();
   expect([await storedTiles(page), tiles.sawToken]).toEqual([0, false]);

@@ -28,6 +28,8 @@ export async function signIn(page, email, password = PASSWORD) {
 }
 
 export async function expectAccessible(page) {
+  // A dialog gets its role only once it has faded in.
+  await expect(page.locator('[aria-modal]').last().and(page.locator(':not([role])'))).toHaveCount(0);
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);

@@ -55,7 +55,7 @@ export function LayerForm() {
       entity="layer"
       blank={BLANK}
       check={(values, id, records) => layerProblems(records, id, values)}
-      deleteWarning={`Its ${formatCount(count, 'object')} and its data tables go with it. This cannot be undone.`}
+      deleteWarning={`Its ${count > 0 ? `${formatCount(count, 'object')} and its ` : ''}data tables go with it. This cannot be undone.`}
     >
       {(form) => {
         const { values, set, problems, record } = form;
