@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import { createApp } from './app';
 import { beginEpoch } from './db/installation';
 import type { Backend } from './services/backend';
+import { emptyDeletedLayers } from './services/deletedLayers';
 import { clearAbandoned } from './services/media/incoming';
 import { keepPruningPings } from './services/pings';
 
@@ -45,6 +46,7 @@ export async function listen(
 ): Promise<RunningServer> {
   await beginEpoch(backend.db);
   await clearAbandoned(backend.settings.mediaDir);
+  await emptyDeletedLayers(backend.db);
   const server = createServer(TIMEOUTS, logRequests(backend.log))
     .on('request', wrap(createApp(backend)))
     .setTimeout(SILENCE_MS);

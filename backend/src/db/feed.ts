@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { LANES } from '../../../domain';
+import { fitting, type Budget, type RowSize } from './batch';
 import type { Db, RecordTable } from './schema';
 
 /** Whose rows to read: every organization's, one's, or one worker's share of one. */
@@ -10,12 +11,10 @@ export interface FeedScope {
 
 export type FeedRow = Pick<RecordTable, 'kind' | 'id' | 'ended' | 'body'>;
 
-export interface LaneRequest {
+export interface LaneRequest extends Budget {
   lane: number;
   after: number;
   upTo: number;
-  rows: number;
-  bytes: number;
 }
 
 export interface LaneResult {
@@ -31,7 +30,7 @@ function visibleIn(lane: number, { orgId, workerId }: FeedScope) {
 }
 
 /**
- * The next changes in one lane that fit the budget; the last row may overshoot its bytes.
+ * The next changes in one lane that fit the budget.
  * Written as SQL, since every poll runs it and the query builder costs more than the query.
  */
 export async function readLane(db: Db, scope: FeedScope, request: LaneRequest): Promise<LaneResult> {
@@ -39,15 +38,11 @@ export async function readLane(db: Db, scope: FeedScope, request: LaneRequest): 
   const changesUpTo = (seq: number) =>
     sql`from records where lane = ${lane} ${visibleIn(lane, scope)} and seq > ${after} and seq <= ${seq} order by seq`;
 
-  // Sizes first: a page of large polygons must not be loaded only to be cut.
-  const { rows: sizes } = await sql<Pick<RecordTable, 'seq' | 'bytes'>>`
+  const { rows: sizes } = await sql<RowSize>`
     select seq, bytes ${changesUpTo(upTo)} limit ${request.rows}`.execute(db);
-  let [taken, bytes] = [0, 0];
-  while (taken < sizes.length && bytes < request.bytes) bytes += sizes[taken++]!.bytes;
-  const last = sizes[taken - 1];
-  if (!last) return { rows: [], bytes, reached: upTo };
+  const { lastSeq, bytes, drained } = fitting(sizes, request);
+  if (lastSeq === undefined) return { rows: [], bytes, reached: upTo };
 
-  const { rows } = await sql<FeedRow>`select kind, id, ended, body ${changesUpTo(last.seq)}`.execute(db);
-  const drained = taken === sizes.length && taken < request.rows;
-  return { rows, bytes, reached: drained ? upTo : last.seq };
+  const { rows } = await sql<FeedRow>`select kind, id, ended, body ${changesUpTo(lastSeq)}`.execute(db);
+  return { rows, bytes, reached: drained ? upTo : lastSeq };
 }

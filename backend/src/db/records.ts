@@ -1,4 +1,5 @@
 import { KINDS, LANES, type EntityOf, type Kind, type RecordOf, type Task } from '../../../domain';
+import { fitting } from './batch';
 import type { Db, RecordTable } from './schema';
 
 /** A departure is a task as it stood when it left a worker's view. Its id is `departureId`. */
@@ -29,10 +30,10 @@ export interface Stored<K extends StoredKind> {
   meta: Meta;
 }
 
-const BATCH = 1_000;
+const BATCH = { rows: 500, bytes: 500_000 };
 
 const selectKind = (db: Db, kind: StoredKind) =>
-  db.selectFrom('records').select(['org_id', 'seq', 'meta', 'body']).where('kind', '=', kind);
+  db.selectFrom('records').select(['org_id', 'meta', 'body']).where('kind', '=', kind);
 
 function revive<K extends StoredKind>(row: Pick<RecordTable, 'org_id' | 'meta' | 'body'>): Stored<K> {
   return {
@@ -66,6 +67,8 @@ export type ScanFilter = ({ orgId: string } | { parentId: string }) & {
   includeEnded?: boolean;
   /** Only records whose JSON holds this UUID. */
   mentioning?: string;
+  /** Only records last changed before this change. */
+  beforeSeq?: number;
 };
 
 /** Reads matching records in batches, oldest change first, so that memory stays flat. */
@@ -74,21 +77,29 @@ export async function* scanRecords<K extends Kind>(
   kind: K,
   filter: ScanFilter,
 ): AsyncGenerator<Stored<K>[]> {
-  let query = selectKind(db, kind).orderBy('seq').limit(BATCH);
+  let query = selectKind(db, kind).orderBy('seq');
   query =
     'orgId' in filter
       ? query.where('org_id', '=', filter.orgId).where('lane', '=', laneOf(kind))
       : query.where('parent_id', '=', filter.parentId);
   if (!filter.includeEnded) query = query.where('ended', '=', 0);
   if (filter.mentioning) query = query.where('body', 'like', `%${filter.mentioning}%`);
+  if (filter.beforeSeq) query = query.where('seq', '<', filter.beforeSeq);
 
   for (let after = 0; ;) {
-    const rows = await query.where('seq', '>', after).execute();
-    if (rows.length > 0) yield rows.map(revive<K>);
-    if (rows.length < BATCH) return;
-    after = rows.at(-1)!.seq;
+    const rest = query.where('seq', '>', after);
+    const sizes = await rest.clearSelect().select(['seq', 'bytes']).limit(BATCH.rows).execute();
+    const { lastSeq, drained } = fitting(sizes, BATCH);
+    if (lastSeq === undefined) return;
+    yield (await rest.where('seq', '<=', lastSeq).execute()).map(revive<K>);
+    if (drained) return;
+    after = lastSeq;
   }
 }
+
+/** Every deleted layer, with the change that deleted it. */
+export const deletedLayers = (db: Db): Promise<{ id: string; seq: number }[]> =>
+  db.selectFrom('records').select(['id', 'seq']).where('kind', '=', 'layer').where('ended', '=', 1).execute();
 
 export async function listRecords<K extends Kind>(
   db: Db,

@@ -10,6 +10,7 @@ import {
 import { findRecords } from '../db/records';
 import { write, type Writer } from '../db/writer';
 import type { Backend } from './backend';
+import { emptyDeletedLayers } from './deletedLayers';
 import type { Edit } from './edits/context';
 import { editObject } from './edits/objects';
 import { editOrganization } from './edits/organizations';
@@ -80,9 +81,11 @@ export async function receiveItem(
 
   try {
     const now = new Date().toISOString();
-    return await once((writer) =>
+    const answer = await once((writer) =>
       perform({ writer, user, deviceId, at: item.createdAt, now }, parseOperation(item)),
     );
+    if (item.kind === 'layer.delete' && answer.status === 200) await emptyDeletedLayers(db);
+    return answer;
   } catch (error) {
     if (!isFinalAnswer(error)) throw error;
     // The write was rolled back. The refusal is stored too, so that a delayed copy cannot succeed later.

@@ -16,10 +16,21 @@ import {
 import type { Stored } from '../../db/records';
 import { FieldJudge } from './conflicts';
 import { allow, asDeleted, demand, findLive, findTarget, newRecord, type Edit } from './context';
-import { checkValue } from './values';
+import { asStored, checkValue } from './values';
 
 const allowEditing = ({ user }: Edit, { record }: Stored<'layer'>) =>
   allow(canEditObjects(user, record), `Your role cannot edit objects of the layer "${record.name}".`);
+
+const storedAttributes = ({ record: { schema } }: Stored<'layer'>, sent: LayerObject['attributes'] = {}) =>
+  Object.fromEntries(
+    Object.entries(sent).map(([key, value]) => [
+      key,
+      asStored(
+        schema.find((def) => def.key === key),
+        value,
+      ),
+    ]),
+  );
 
 async function checkContent(
   edit: Edit,
@@ -45,8 +56,9 @@ async function createObject(edit: Edit, draft: DraftOf['object']): Promise<Layer
   const layer = await findLive(edit, 'layer', draft.layerId);
   allowEditing(edit, layer);
   const blanks = Object.fromEntries(layer.record.schema.map(({ key }) => [key, null]));
-  await checkContent(edit, layer, { ...draft, attributes: { ...blanks, ...draft.attributes } });
-  const object = await newRecord(edit, 'object', draft);
+  const attributes = storedAttributes(layer, draft.attributes);
+  await checkContent(edit, layer, { ...draft, attributes: { ...blanks, ...attributes } });
+  const object = await newRecord(edit, 'object', { ...draft, attributes });
   await edit.writer.put('object', object, { orgId: layer.orgId });
   return object;
 }
@@ -61,10 +73,13 @@ async function updateObject(
   update: Update<'object'>,
 ) {
   const { record: object, orgId, meta } = stored;
-  if (object.deleted) return conflict(MESSAGES.objectDeleted, object, editsOf(update.changes));
+  // A deleted layer's objects may still be waiting their turn.
+  if (object.deleted || layer.record.deleted)
+    return conflict(MESSAGES.objectDeleted, { ...object, deleted: true }, editsOf(update.changes));
 
+  const attributes = storedAttributes(layer, update.changes.attributes);
   const judge = new FieldJudge(object, meta.stamps, edit.deviceId, update);
-  const { applied, lost } = judge.split(update.changes);
+  const { applied, lost } = judge.split<ChangesOf['object']>({ ...update.changes, attributes });
   demand(
     !applied.geometry || (applied.geometry.type === 'Point' && object.geometry.type === 'Point'),
     'geometry can be changed only for single points.',
@@ -80,6 +95,11 @@ async function updateObject(
   return lost.length > 0 ? conflict('Someone else changed this object first.', next, lost) : next;
 }
 
+export const deletedObject = (object: LayerObject, now: string): LayerObject => ({
+  ...asDeleted(object),
+  updatedAt: now,
+});
+
 export async function editObject(edit: Edit, operation: Operation<'object'>): Promise<LayerObject | Refusal> {
   if (operation.action === 'create') return createObject(edit, operation.payload);
   const stored = await findTarget(edit, 'object', operation.payload.id);
@@ -88,7 +108,7 @@ export async function editObject(edit: Edit, operation: Operation<'object'>): Pr
   if (operation.action === 'update') return updateObject(edit, stored, layer, operation.payload);
 
   if (stored.record.deleted) return stored.record;
-  const deleted = { ...asDeleted(stored.record), updatedAt: edit.now };
+  const deleted = deletedObject(stored.record, edit.now);
   await edit.writer.put('object', deleted, { orgId: stored.orgId });
   return deleted;
 }

@@ -7,7 +7,7 @@ import {
   type Operation,
 } from '../../../../domain';
 import type { SetupEntity } from '../../../../domain/setup';
-import { listRecords, scanRecords, type Meta, type Stored } from '../../db/records';
+import { listRecords, type Meta, type Stored } from '../../db/records';
 import { allow, asDeleted, findLive, newRecord, nextVersion, type Edit } from './context';
 import { checkSetup } from './setupRules';
 import { checkUnneeded, itemsInUse } from './usage';
@@ -35,20 +35,14 @@ function withRetired({ record, meta }: Stored<SetupEntity>, next: SetupRecord): 
   return { retired: [...retired] };
 }
 
-/** Tables are only views of a layer, and its objects must read "Object deleted" in finished tasks. */
-async function deleteContents({ writer, now }: Edit, { id, orgId }: Layer): Promise<void> {
+/** Tables are only views of a layer. Its objects follow in `emptyDeletedLayers`. */
+async function deleteTables({ writer }: Edit, { id, orgId }: Layer): Promise<void> {
   const tables = await listRecords(writer.db, 'dataTable', { orgId, mentioning: id });
   const own = tables.filter(({ layerId }) => layerId === id);
   await writer.putAll(
     'dataTable',
     own.map((table) => ({ record: asDeleted(table), orgId })),
   );
-  for await (const batch of scanRecords(writer.db, 'object', { parentId: id })) {
-    await writer.putAll(
-      'object',
-      batch.map(({ record }) => ({ record: { ...asDeleted(record), updatedAt: now }, orgId })),
-    );
-  }
 }
 
 /** Layers, data tables, directories and task fields. */
@@ -72,7 +66,7 @@ export async function editSetup(edit: Edit, operation: Operation<SetupEntity>): 
   allowAdmins();
   if (operation.action === 'delete') {
     await checkUnneeded(edit, entity, before);
-    if (entity === 'layer') await deleteContents(edit, before as Layer);
+    if (entity === 'layer') await deleteTables(edit, before as Layer);
     return save(asDeleted(before), stored.meta);
   }
 

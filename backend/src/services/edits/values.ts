@@ -31,6 +31,12 @@ async function checkObjects(edit: Edit, label: string, dataTableId: string, ids:
   );
 }
 
+/** A choice holds an id, so it is stored in lower case like every other id. */
+export const asStored = <Value extends FieldValue>(
+  def: CustomFieldDef | AttributeDef | undefined,
+  value: Value,
+) => (def?.type === 'choice' && typeof value === 'string' ? value.toLowerCase() : value);
+
 /** Refuses a value that its task field or layer attribute cannot hold. */
 export async function checkValue(
   edit: Edit,
