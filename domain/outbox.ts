@@ -116,7 +116,7 @@ export const CHANGE_SCHEMAS = {
   dataTable: changesOf({ name: nameSchema, layerId: idSchema, columns: attributePatches }),
   task: changesOf({
     title: task.title,
-    description: task.description,
+    description: task.description.nullable().transform((text) => text ?? ''),
     address: task.address,
     assigneeId: task.assigneeId,
     status: task.status,
@@ -166,12 +166,18 @@ export type Operation<E extends Entity = Entity> = {
 /** Edits of tasks and objects can conflict. Other records take the latest value of each field. */
 export const hasConflicts = (entity: Entity): boolean => entity === 'task' || entity === 'object';
 
+/** In a draft, null asks for the default. */
+const withoutNulls = (draft: unknown) =>
+  draft && typeof draft === 'object'
+    ? Object.fromEntries(Object.entries(draft).filter(([, value]) => value !== null))
+    : draft;
+
 const baseEpoch = z.string().min(1).max(40).optional();
 const payloadSchemas = new Map<string, z.ZodType>();
 for (const entity of Object.keys(DRAFT_SCHEMAS) as Entity[]) {
   const version = z.int('must be the version that was edited').min(0);
-  const baseVersion = hasConflicts(entity) ? version : version.optional();
-  payloadSchemas.set(`${entity}.create`, DRAFT_SCHEMAS[entity]);
+  const baseVersion = hasConflicts(entity) ? version : version.optional().catch(undefined);
+  payloadSchemas.set(`${entity}.create`, z.preprocess(withoutNulls, DRAFT_SCHEMAS[entity]));
   payloadSchemas.set(
     `${entity}.update`,
     z.object({ id: idSchema, baseVersion, baseEpoch, changes: CHANGE_SCHEMAS[entity] }),

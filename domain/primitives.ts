@@ -1,10 +1,14 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
 
-export const idSchema = z.guid('must be a UUID');
+/** Some platforms write UUIDs in capitals. They are the same ids. */
+export const idSchema = z.guid('must be a UUID').toLowerCase();
 
-export const instantSchema = z.iso
-  .datetime({ offset: true, error: 'must be an ISO 8601 time, such as 2027-03-10T17:30:00Z' })
+const timeFormat = { offset: true, error: 'must be an ISO 8601 time, such as 2027-03-10T17:30:00Z' };
+
+/** Java leaves out the seconds when they are zero. */
+export const instantSchema = z
+  .union([z.iso.datetime(timeFormat), z.iso.datetime({ ...timeFormat, precision: -1 })], timeFormat.error)
   .transform((text) => new Date(text).toISOString());
 
 export const daySchema = z.iso.date('must be a date written YYYY-MM-DD');

@@ -1,6 +1,7 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { ERROR_STATUS, Refusal } from '../../../domain';
+import { TooBusy } from '../services/load';
 
 /** Express and its body parser mark the faults of a request with an HTTP status. */
 function requestFault(error: unknown): Refusal | undefined {
@@ -38,5 +39,6 @@ export const answerErrors =
     if (response.headersSent) return void response.destroy();
     // A file route may already have set its own type and caching.
     response.type('json').set('Cache-Control', 'no-store');
+    if (refusal instanceof TooBusy) response.set('Retry-After', String(refusal.retryAfterSeconds));
     response.status(ERROR_STATUS[refusal.code]).json(refusal.body);
   };

@@ -7,6 +7,7 @@ import {
   parseOrRefuse,
 } from '../../../domain';
 import { callerOf } from '../middleware/authenticate';
+import { idOf } from '../middleware/pathId';
 import type { Backend } from '../services/backend';
 import { importLayer } from '../services/import/importLayer';
 
@@ -17,8 +18,12 @@ export function layerRoutes(backend: Backend): Router {
     if (Number(request.get('Content-Length')) > IMPORT_BYTES)
       throw new Refusal('too_large', IMPORT_LIMIT_TEXT);
     try {
-      const file = request.iterator({ destroyOnReturn: false });
-      response.json(await importLayer(backend, user, request.params.id, options, file));
+      if (request.is('multipart'))
+        throw new Refusal('unsupported_media', 'Send the GeoJSON file as the body, not in a form.');
+      const report = await backend.load.asImport(request.iterator({ destroyOnReturn: false }), (file) =>
+        importLayer(backend, user, idOf(request), options, file),
+      );
+      response.json(report);
     } catch (error) {
       throw request.readableAborted ? new Refusal('unavailable', 'The request was cut off.') : error;
     } finally {

@@ -1,5 +1,6 @@
 import { Router, type Response } from 'express';
 import { callerOf } from '../middleware/authenticate';
+import { idOf } from '../middleware/pathId';
 import { withUpload } from '../middleware/upload';
 import type { Backend } from '../services/backend';
 import { callerOfGrant, findMediaFile, grantFor, thumbnailOf } from '../services/media/access';
@@ -37,20 +38,20 @@ export function mediaRoutes(backend: Backend): Router {
       response.json({ remoteUrl });
     })
     .post('/media/:id/grant', async (request, response) => {
-      const { id } = request.params;
-      const grant = await grantFor(backend, await callerOf(backend, request), id);
+      const caller = await callerOf(backend, request);
+      const id = idOf(request);
+      const grant = await grantFor(backend, caller, id);
       response.json({ url: `/media/${id}?grant=${grant}` });
     })
     .get('/media/:id/thumbnail', async (request, response) => {
-      const image = await thumbnailOf(backend, await callerOf(backend, request), request.params.id);
+      const image = await thumbnailOf(backend, await callerOf(backend, request), idOf(request));
       response.type('image/jpeg').send(image);
     })
     .get('/media/:id', async (request, response) => {
-      const { id } = request.params;
       const { grant } = request.query;
       const caller = await (typeof grant === 'string'
-        ? callerOfGrant(backend, grant, id)
+        ? callerOfGrant(backend, grant, idOf(request))
         : callerOf(backend, request));
-      await sendStored(response, await findMediaFile(backend, caller, id));
+      await sendStored(response, await findMediaFile(backend, caller, idOf(request)));
     });
 }

@@ -1,15 +1,9 @@
 import { Router, type Request } from 'express';
 import { z } from 'zod';
-import {
-  Refusal,
-  canManageUser,
-  canSeeOrganization,
-  idSchema,
-  parseOrRefuse,
-  passwordSchema,
-} from '../../../domain';
+import { Refusal, canManageUser, canSeeOrganization, parseOrRefuse, passwordSchema } from '../../../domain';
 import { callerOf } from '../middleware/authenticate';
 import { jsonBody } from '../middleware/json';
+import { idOf } from '../middleware/pathId';
 import { throttleGuesses } from '../middleware/throttle';
 import { signOutEverywhere } from '../services/accounts';
 import type { Backend } from '../services/backend';
@@ -17,8 +11,7 @@ import { issueLink } from '../services/links';
 import { confirmPassword, storePassword } from '../services/passwords';
 import { findAccount } from '../services/tokens';
 
-const paramsSchema = z.object({ id: idSchema });
-const newPasswordSchema = z.object({ password: passwordSchema, current: z.string().max(500).optional() });
+const newPasswordSchema = z.object({ password: passwordSchema, current: z.string().max(500).nullish() });
 
 export function userRoutes(backend: Backend): Router {
   const { db, settings } = backend;
@@ -26,7 +19,7 @@ export function userRoutes(backend: Backend): Router {
   /** The account in the path, if the caller may manage it. */
   async function managed(request: Request, { orOwn = false } = {}) {
     const { user: caller } = await callerOf(backend, request);
-    const account = await findAccount(db, parseOrRefuse(paramsSchema, request.params).id);
+    const account = await findAccount(db, idOf(request));
     if (!account || account.user.deleted || !canSeeOrganization(caller, account.user.orgId)) {
       throw new Refusal('not_found', 'There is no such user.');
     }
@@ -56,7 +49,7 @@ export function userRoutes(backend: Backend): Router {
     .post('/users/:id/password', ...throttle, jsonBody, async (request, response) => {
       const { user, own } = await managed(request, { orOwn: true });
       const { password, current } = parseOrRefuse(newPasswordSchema, request.body);
-      if (own) await confirmPassword(db, user.id, current);
+      if (own) await confirmPassword(db, user.id, current ?? '');
       await storePassword(db, user.id, password);
       response.json({});
     });

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import { readHead, readSecret } from '../db/installation';
 import { openDatabase, type DatabaseSetting } from '../db/open';
 import type { Db } from '../db/schema';
+import { Load } from './load';
 
 export interface Settings {
   database: DatabaseSetting;
@@ -28,13 +29,14 @@ export interface Backend {
   settings: Settings;
   signingKey: KeyObject;
   log: Logger;
+  load: Load;
 }
 
 export async function openBackend(settings: Settings, log: Logger): Promise<Backend> {
   const db = await openDatabase(settings.database, (reason) =>
     log.error({ reason }, 'database connection lost'),
   );
-  return { db, settings, signingKey: createSecretKey(await readSecret(db)), log };
+  return { db, settings, signingKey: createSecretKey(await readSecret(db)), log, load: new Load() };
 }
 
 /** Rejects when the database does not answer. */

@@ -18,7 +18,7 @@ async function fits(typed: string, hash?: string | null): Promise<boolean> {
 }
 
 /** Someone who has only ever used links has no password to confirm. */
-export async function confirmPassword(db: Db, userId: string, current = ''): Promise<void> {
+export async function confirmPassword(db: Db, userId: string, current: string): Promise<void> {
   const { password_hash } = await db
     .selectFrom('accounts')
     .select('password_hash')

@@ -88,7 +88,8 @@ async function accountOf(db: Db, { sub, jti, gen }: Claims) {
 }
 
 /** The caller that verified claims stand for, as things are now. */
-export async function callerFor(db: Db, claims: Claims): Promise<Caller> {
+export async function callerFor({ db, load }: Backend, claims: Claims): Promise<Caller> {
+  load.countRequest(claims.jti);
   const { user, organization, lastSyncAt } = await accountOf(db, claims);
   checkStanding(user, organization);
   return { user, deviceId: claims.jti, generation: claims.gen, lastSyncAt };
@@ -119,7 +120,7 @@ function verify({ signingKey }: Backend, token: string): Claims {
 }
 
 export const authenticate = async (backend: Backend, token: string): Promise<Caller> =>
-  callerFor(backend.db, verify(backend, token));
+  callerFor(backend, verify(backend, token));
 
 /** Ends one token. It works while the organization has no access, so that the token does not return with it. */
 export async function signOut(backend: Backend, token: string): Promise<void> {

@@ -68,7 +68,7 @@ export async function newRecord<E extends Entity>(
   if ('orgId' in record) await findLive(edit, 'organization', record.orgId);
   const taken = await findRecord(edit.writer.db, entity, record.id);
   if (taken && !canSeeOrganization(edit.user, taken.orgId)) throw notFound(entity);
-  demand(!taken, `id belongs to a ${KINDS[entity].noun} that already exists.`);
+  demand(!taken, `id belongs to another ${KINDS[entity].noun} that already exists.`);
   return record;
 }
 

@@ -13,6 +13,7 @@ import {
   valuesByPath,
   type ChangesOf,
   type CustomFieldDef,
+  type CustomFieldValue,
   type DraftOf,
   type FieldEdit,
   type Task,
@@ -22,24 +23,26 @@ import { departureId, findRecord, findRecords } from '../../db/records';
 import { addEvents } from '../history';
 import { FieldJudge } from './conflicts';
 import { allow, demand, findReferenced, findTarget, newRecord, notFound, type Edit } from './context';
-import { checkValue } from './values';
+import { asStored, checkValue } from './values';
 
 type Changes = ChangesOf['task'];
+type Defs = Map<string, CustomFieldDef>;
 
 const WORKER_FIELDS = ['status', 'rejectReason', 'mediaIds', 'fields'];
 /** These only make sense with the status move that they came with. */
 const STATUS_FIELDS = ['status', 'rejectReason', 'mediaIds'];
 
-async function loadDefs(edit: Edit, task: Task): Promise<Map<string, CustomFieldDef>> {
-  const found = await findRecords(
-    edit.writer.db,
-    'fieldDef',
-    task.fields.map(({ defId }) => defId),
-  );
+/** The definitions of the task's fields, and of those that an edit sends. */
+async function loadDefs(edit: Edit, task: Task, sent: CustomFieldValue[] = []): Promise<Defs> {
+  const ids = new Set([...task.fields, ...sent].map(({ defId }) => defId));
+  const found = await findRecords(edit.writer.db, 'fieldDef', [...ids]);
   return new Map(found.filter(({ orgId }) => orgId === task.orgId).map(({ record }) => [record.id, record]));
 }
 
-async function checkReferences(edit: Edit, orgId: string, set: Changes, defs: Map<string, CustomFieldDef>) {
+const storedFields = <Field extends CustomFieldValue>(fields: Field[], defs: Defs) =>
+  fields.map((field) => ({ ...field, value: asStored(defs.get(field.defId), field.value) }));
+
+async function checkReferences(edit: Edit, orgId: string, set: Changes, defs: Defs) {
   if (set.assigneeId) await findReferenced(edit, 'user', set.assigneeId, orgId);
   if (set.serviceObjectId) {
     // It may be deleted: the task then says so.
@@ -57,7 +60,9 @@ async function checkReferences(edit: Edit, orgId: string, set: Changes, defs: Ma
 export async function createTask(edit: Edit, draft: DraftOf['task']): Promise<Task> {
   allow(canDispatch(edit.user), 'Only dispatchers and administrators create tasks.');
   const task = await newRecord(edit, 'task', draft);
-  await checkReferences(edit, task.orgId, draft, await loadDefs(edit, task));
+  const defs = await loadDefs(edit, task);
+  task.fields = storedFields(task.fields, defs);
+  await checkReferences(edit, task.orgId, task, defs);
   await edit.writer.put('task', task, { orgId: task.orgId, audience: task.assigneeId });
   await addEvents(edit, task, [{ type: 'created', details: { values: { assigneeId: task.assigneeId } } }]);
   return task;
@@ -86,14 +91,13 @@ function losingRule(task: Task, changes: Changes, judge: FieldJudge, handedOver:
   return (each: FieldEdit) => (statusLoses && STATUS_FIELDS.includes(each.path)) || judge.conflicts(each);
 }
 
-async function applyChanges(edit: Edit, task: Task, changes: Changes): Promise<Task> {
+async function applyChanges(edit: Edit, task: Task, changes: Changes, defs: Defs): Promise<Task> {
   const next = {
     ...recordAfterChanges('task', task, changes, edit.at),
     version: task.version + 1,
     updatedAt: edit.now,
   };
   demand(next.fields.length <= LIMITS.taskFields, `fields must have at most ${LIMITS.taskFields} entries.`);
-  const defs = await loadDefs(edit, next);
   checkTaskEdit(edit.user, task, next, (id) => defs.get(id));
   await checkReferences(edit, task.orgId, changes, defs);
   if (next.assigneeId === edit.user.id) next.deliveredAt ??= edit.now;
@@ -120,13 +124,15 @@ export async function updateTask(
     'Only a dispatcher can change that.',
   );
 
+  const defs = await loadDefs(edit, task, changes.fields);
+  if (changes.fields) changes = { ...changes, fields: storedFields(changes.fields, defs) };
   const judge = new FieldJudge(task, meta.stamps, edit.deviceId, base);
   const handedOver = isFieldWork && (!assigned || judge.overtaken('assigneeId'));
   const { applied, lost } = judge.split(changes, losingRule(task, changes, judge, handedOver));
 
   let next = task;
   if (editsOf(applied).length > 0) {
-    next = await applyChanges(edit, task, applied);
+    next = await applyChanges(edit, task, applied, defs);
     judge.stamp(
       next.status === task.status ? applied : { ...applied, status: next.status },
       next.version,

@@ -1,7 +1,6 @@
 import {
   canAdminister,
   canSeeOrganization,
-  idSchema,
   type ImportOptions,
   type Layer,
   type User,
@@ -17,13 +16,13 @@ export async function findLayerToFill(
   id: string,
   options: ImportOptions,
 ): Promise<Stored<'layer'>> {
-  allow(canAdminister(user), 'Only administrators can import into a layer.');
-  if (!idSchema.safeParse(id).success) throw notFound('layer');
   const stored = await findRecord(db, 'layer', id);
-  if (stored && !stored.record.deleted && canSeeOrganization(user, stored.orgId)) return stored;
-  const { name, orgId = user.orgId } = options;
-  if (stored || !name) throw notFound('layer');
+  if (stored && (stored.record.deleted || !canSeeOrganization(user, stored.orgId))) throw notFound('layer');
+  if (!stored && !options.name) throw notFound('layer');
+  allow(canAdminister(user), 'Only administrators can import into a layer.');
+  if (stored) return stored;
 
+  const { name = '', orgId = user.orgId } = options;
   const organization = await findRecord(db, 'organization', orgId);
   if (!organization || organization.record.deleted || !canSeeOrganization(user, orgId))
     throw notFound('organization');

@@ -49,5 +49,5 @@ export async function callerOfGrant(backend: Backend, grant: string, id: string)
   } catch {
     throw new Refusal('forbidden', 'This address has expired. Open the video again.');
   }
-  return callerFor(backend.db, holder);
+  return callerFor(backend, holder);
 }

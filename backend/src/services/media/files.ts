@@ -31,10 +31,6 @@ const FORMATS: Record<Media['type'], Format> = {
 export const tooLarge = (type: Media['type']): Refusal =>
   new Refusal('too_large', `A ${type} can be at most ${FORMATS[type].limit / 2 ** 20} MB.`);
 
-/** Capitals are marked, since ids that differ only by case must not share a file on any disk. */
-export const storedName = (id: string, extension: string): string =>
-  `${id.replace(/[A-F]/g, '_$&')}.${extension}`;
-
 /** Where the still of a stored video lies, if one was sent. */
 export const stillOf = (video: string): string => `${video}.jpg`;
 

@@ -18,7 +18,7 @@ import type { Backend } from '../backend';
 import { allow, demand, findTarget, type Edit } from '../edits/context';
 import { addEvents } from '../history';
 import type { Caller } from '../tokens';
-import { inspectUpload, moveDurably, stillOf, storedName } from './files';
+import { inspectUpload, moveDurably, stillOf } from './files';
 
 const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 
@@ -94,7 +94,7 @@ export async function receiveMedia(
   demand(file, 'file is missing. Send it as a file part, with a file name.');
   const { extension, ...content } = await inspectUpload(file, form.type);
   const still = thumbnail && form.type === 'video' ? await usableStill(thumbnail) : undefined;
-  const name = storedName(form.id, extension);
+  const name = `${form.id}.${extension}`;
   const target = path.join(settings.mediaDir, name);
   const remoteUrl = `/media/${form.id}`;
 
