@@ -12,7 +12,7 @@ export function useTaskMoves(task: Task, drafts: FieldDrafts, reveal: (part: str
   const engine = useEngine();
   /** Complete was tried with fields missing. */
   const [demanded, setDemanded] = useState(false);
-  /** The user completed or rejected the task on this visit. */
+  /** The user completed, rejected or cancelled the task on this visit. */
   const [finished, setFinished] = useState(false);
 
   function finish(title: string) {
@@ -35,6 +35,7 @@ export function useTaskMoves(task: Task, drafts: FieldDrafts, reveal: (part: str
     try {
       await engine.writes.update('task', task, { status });
       if (completing) finish('Task completed');
+      if (status === 'cancelled') finish('Task cancelled');
     } catch (error) {
       const media = engine.records.childrenOf('media', task.id);
       if (completing && media.some(({ uploadState }) => uploadState === 'failed')) reveal('media');

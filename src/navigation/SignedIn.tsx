@@ -1,7 +1,7 @@
-import { DefaultTheme, NavigationContainer, type LinkingOptions, type Theme } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SyncBanner } from '../components/sync/SyncBanner';
 import { dismissQuestion } from '../components/ui';
 import { useBackgroundTracking } from '../hooks/useBackgroundTracking';
@@ -13,6 +13,7 @@ import { useMe } from '../hooks/workspace';
 import { colors, fonts } from '../theme';
 import './coveredScreens';
 import { HomeTabs } from './HomeTabs';
+import { linkingFor } from './linking';
 import type { RootParams, StackParams } from './params';
 import type { RouteDef } from './routeDef';
 import { accessRoutes } from './routes/access';
@@ -51,13 +52,6 @@ const theme: Theme = {
     heavy: face(fonts.bold),
   },
 };
-
-function linkingFor(routes: typeof ROUTES): LinkingOptions<RootParams> {
-  const Home = { screens: { Tasks: '', Map: 'map', Reports: 'reports', Settings: 'settings' } };
-  const screens = { Home, ...Object.fromEntries(routes.map(([name, { path }]) => [name, path])) };
-  // On a phone the only links are personal links, which the session handles.
-  return { enabled: Platform.OS === 'web', prefixes: [], config: { initialRouteName: 'Home', screens } };
-}
 
 const withBanner = ({ children }: { children: ReactElement }) => (
   <View style={styles.fill}>

@@ -44,6 +44,13 @@ export const formProblems = ({ title, assigneeId, dueTime }: TaskForm) => ({
   dueTime: !dueTime.trim() || readTime(dueTime) ? null : 'Enter a time, such as 14:30 or 2:30 pm.',
 });
 
+/** What saving with this assignee does to a task. */
+export function assigneeHint(seen: Task, { assigneeId }: TaskForm): string | undefined {
+  if (assigneeId !== seen.assigneeId) return 'The task starts again as new for this person.';
+  if (seen.status === 'rejected')
+    return 'This person rejected the task. Choose someone else to send it again.';
+}
+
 /** The task's values, from a form without problems. */
 export function valuesOf(form: TaskForm) {
   const { dueDay: _day, dueTime: _time, ...values } = form;

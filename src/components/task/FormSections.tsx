@@ -20,7 +20,7 @@ interface Props {
   mark: MarkPart;
 }
 
-export function WhatAndWho({ form, set, errors, mark, reassigning }: Props & { reassigning: boolean }) {
+export function WhatAndWho({ form, set, errors, mark, assigneeHint }: Props & { assigneeHint?: string }) {
   return (
     <Section title="What and who" gap={space.md}>
       <View ref={mark('title')} collapsable={false}>
@@ -44,7 +44,7 @@ export function WhatAndWho({ form, set, errors, mark, reassigning }: Props & { r
         <AssigneeField
           value={form.assigneeId}
           error={errors?.assigneeId}
-          hint={reassigning ? 'The task starts again as new for this person.' : undefined}
+          hint={assigneeHint}
           onChange={(assigneeId) => set({ assigneeId })}
         />
       </View>

@@ -1,4 +1,4 @@
-import { useSyncStatus } from '../../hooks/workspace';
+import { useList, useSyncStatus } from '../../hooks/workspace';
 import { EmptyState, Loading } from '../ui';
 
 interface Props {
@@ -13,6 +13,10 @@ interface Props {
 export function NoTasks({ filtered, board, onClear, onRetry }: Props) {
   const known = useSyncStatus(({ syncedAt, loaded }) => syncedAt !== null && loaded === 'all');
   const problem = useSyncStatus(({ pullProblem, loaded }) => loaded === 'all' && pullProblem);
+  const alone = useList('user').length < 2;
+  const firstStep = alone
+    ? 'Add workers in Settings › Users, then create a task.'
+    : 'Create a task to send it to a worker’s phone.';
   if (filtered)
     return (
       <EmptyState
@@ -26,9 +30,7 @@ export function NoTasks({ filtered, board, onClear, onRetry }: Props) {
       <EmptyState
         icon="clipboard-check-outline"
         title="No tasks assigned."
-        hint={
-          board ? 'Create a task to send it to a worker’s phone.' : 'New tasks appear here by themselves.'
-        }
+        hint={board ? firstStep : 'New tasks appear here by themselves.'}
       />
     );
   if (problem)

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
 import { STATUS_LABELS, editsOf, isClosed, sameValue, type Task } from '../../../domain';
+import { WorkingOrg } from '../../components/admin/WorkingOrg';
 import { FieldsEditor } from '../../components/task/FieldsEditor';
 import { WhatAndWho, When, Where } from '../../components/task/FormSections';
 import { TaskUnavailable } from '../../components/task/TaskUnavailable';
@@ -11,7 +12,14 @@ import { useEngine, useOrgId, useRecord } from '../../hooks/workspace';
 import { useParams } from '../../navigation/params';
 import { messageOf } from '../../services/api';
 import { newId } from '../../services/ids';
-import { changesOf, formOf, formProblems, valuesOf, type TaskForm } from '../../services/taskForm';
+import {
+  assigneeHint,
+  changesOf,
+  formOf,
+  formProblems,
+  valuesOf,
+  type TaskForm,
+} from '../../services/taskForm';
 import { savedHint } from '../../services/taskText';
 import { sizes } from '../../theme';
 
@@ -82,6 +90,7 @@ function Editor({ task }: { task: Task | undefined }) {
         ref={content}
         first={
           <>
+            {!seen && <WorkingOrg />}
             {closed && (
               <Callout kind="warning" message={`This task is ${closed}, so it cannot be changed.`} />
             )}
@@ -90,7 +99,7 @@ function Editor({ task }: { task: Task | undefined }) {
                 <Callout kind="error" message={failure} />
               </View>
             )}
-            <WhatAndWho {...section} reassigning={!!seen && form.assigneeId !== seen.assigneeId} />
+            <WhatAndWho {...section} assigneeHint={seen && assigneeHint(seen, form)} />
             <When {...section} />
           </>
         }

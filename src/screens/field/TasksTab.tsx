@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { WorkingOrg } from '../../components/admin/WorkingOrg';
 import { TaskMap } from '../../components/map/TaskMap';
 import { NoTasks } from '../../components/taskList/NoTasks';
 import { TaskFilters } from '../../components/taskList/TaskFilters';
@@ -52,6 +53,9 @@ export function TasksTab() {
           {desk && search}
           <IconButton icon="refresh" label="Refresh" onPress={refresh} />
           {board && <Button compact label="+ New task" onPress={() => navigation.navigate('TaskEditor')} />}
+        </View>
+        <View style={styles.org}>
+          <WorkingOrg />
         </View>
         {desk && filters}
       </View>
@@ -107,7 +111,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  title: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  org: { flexDirection: 'row', paddingHorizontal: space.md },
+  title: { flexGrow: 1, flexBasis: 120, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   shrink: { flexShrink: 1 },
   search: { marginHorizontal: space.md, marginTop: 1, marginBottom: space.xs },
   deskSearch: { width: 340 },
