@@ -84,11 +84,12 @@ export async function* scanRecords<K extends Kind>(
       : query.where('parent_id', '=', filter.parentId);
   if (!filter.includeEnded) query = query.where('ended', '=', 0);
   if (filter.mentioning) query = query.where('body', 'like', `%${filter.mentioning}%`);
-  if (filter.beforeSeq) query = query.where('seq', '<', filter.beforeSeq);
 
   for (let after = 0; ;) {
     const rest = query.where('seq', '>', after);
-    const sizes = await rest.clearSelect().select(['seq', 'bytes']).limit(BATCH.rows).execute();
+    // SQLite ranges over one upper bound only, so the two reads each get their own.
+    const bounded = filter.beforeSeq ? rest.where('seq', '<', filter.beforeSeq) : rest;
+    const sizes = await bounded.clearSelect().select(['seq', 'bytes']).limit(BATCH.rows).execute();
     const { lastSeq, drained } = fitting(sizes, BATCH);
     if (lastSeq === undefined) return;
     yield (await rest.where('seq', '<=', lastSeq).execute()).map(revive<K>);
