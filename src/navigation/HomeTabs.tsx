@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncBanner } from '../components/sync/SyncBanner';
-import { Icon, dismissQuestion, useWideLayout, type IconName } from '../components/ui';
+import { Icon, useWideLayout, type IconName } from '../components/ui';
 import { ReportsTab } from '../screens/dispatch/ReportsTab';
 import { MapTab } from '../screens/field/MapTab';
 import { SettingsTab } from '../screens/field/SettingsTab';
@@ -29,7 +29,6 @@ export function HomeTabs() {
     <View style={[styles.home, { paddingTop: insets.top }]}>
       <SyncBanner />
       <Tabs.Navigator
-        screenListeners={{ blur: dismissQuestion }}
         safeAreaInsets={{ top: 0 }}
         screenOptions={{
           headerShown: false,

@@ -78,13 +78,12 @@ export function SignedIn() {
     <NavigationContainer
       theme={theme}
       linking={linking}
+      // A browser's Back button can take away the screen that asked.
+      onStateChange={linking.enabled ? dismissQuestion : undefined}
       documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · Field Survey` }}
     >
       <Background />
-      <Stack.Navigator
-        screenListeners={{ blur: dismissQuestion }}
-        screenOptions={{ headerShadowVisible: false, headerBackButtonDisplayMode: 'minimal' }}
-      >
+      <Stack.Navigator screenOptions={{ headerShadowVisible: false, headerBackButtonDisplayMode: 'minimal' }}>
         <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
         {routes.map(([name, { component, title, noBanner }]) => (
           <Stack.Screen

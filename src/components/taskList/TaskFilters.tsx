@@ -24,11 +24,12 @@ export function TaskFilters({ filter, onChange, groups, board }: Props) {
   const [pickingDates, setPickingDates] = useState(false);
   // A mouse cannot easily scroll a row sideways.
   const wrap = useWideLayout();
+  const inset = wrap ? 0 : space.md;
   const range = typeof filter.due === 'object' ? filter.due : null;
   const statuses = STATUS_ORDER.filter((status) => groups[status].length > 0 || status === filter.status);
   return (
     <View style={wrap && styles.spread}>
-      <ChipRow role="radiogroup" label="Filter by status" inset={space.md} wrap={wrap}>
+      <ChipRow role="radiogroup" label="Filter by status" inset={inset} wrap={wrap}>
         <Chip role="radio" label="All" selected={!filter.status} onPress={() => onChange({ status: null })} />
         {statuses.map((status) => (
           <Chip
@@ -43,7 +44,7 @@ export function TaskFilters({ filter, onChange, groups, board }: Props) {
       </ChipRow>
       <ChipRow
         label={board ? 'Filter by assignee and due date' : 'Filter by due date'}
-        inset={space.md}
+        inset={inset}
         wrap={wrap}
       >
         {board && (
@@ -77,5 +78,11 @@ export function TaskFilters({ filter, onChange, groups, board }: Props) {
 }
 
 const styles = StyleSheet.create({
-  spread: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    paddingHorizontal: space.md,
+  },
 });

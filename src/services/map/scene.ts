@@ -35,7 +35,7 @@ export interface MapSource {
 export type Viewpoint = { center: [number, number]; zoom: number } | { bounds: Bbox };
 
 export const WORLD = { center: [0, 20], zoom: 1 } satisfies Viewpoint;
-export const FIT_PADDING = { top: 80, right: 84, bottom: 80, left: 40 };
+export const FIT_PADDING = { top: 80, right: 78, bottom: 80, left: 78 };
 /** In degrees: about 200 m. Fitting less than this would zoom past all context. */
 const SMALLEST_SPAN = 0.002;
 
