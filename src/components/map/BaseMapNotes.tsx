@@ -1,5 +1,7 @@
-import { Image, Linking, StyleSheet, View } from 'react-native';
-import logo from '../../../assets/mapbox/logo.png';
+import { Image } from 'expo-image';
+// Only this file of Mapbox's package is bundled.
+import logo from 'mapbox-gl/src/css/svg/mapboxgl-ctrl-logo.svg';
+import { Linking, StyleSheet, View } from 'react-native';
 import { MAPBOX_CREDITS, MAPBOX_HOME } from '../../../domain/mapStyle';
 import { colors, radius, sizes, space } from '../../theme';
 import { Text, Touchable } from '../ui';
@@ -28,7 +30,7 @@ export function BaseMapNotes({ fromMapbox, failed }: Props) {
         style={styles.link}
         onPress={() => Linking.openURL(MAPBOX_HOME)}
       >
-        <Image source={logo} style={styles.logo} aria-hidden />
+        <Image source={logo} style={styles.logo} alt="" aria-hidden />
       </Touchable>
       <View style={styles.credits}>
         {MAPBOX_CREDITS.map(({ text, url }) => (

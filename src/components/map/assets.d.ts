@@ -1,4 +1,4 @@
-declare module '*/mapbox/logo.png' {
+declare module '*.svg' {
   const asset: number;
   export default asset;
 }
