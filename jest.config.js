@@ -13,6 +13,7 @@ const NATIVE_SOURCES = [
   'gifted-charts-core',
   '@shopify/flash-list',
   '@maplibre',
+  'mapbox-gl',
 ];
 
 const transformOnly = (packages) => [

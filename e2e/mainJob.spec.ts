@@ -1,19 +1,10 @@
-import sharp from 'sharp';
 import { SITE } from '../tests/support/crew';
+import { addPhoto } from './support/files';
 import { DESK, ON_SITE, button, expect, openTab, shown, test } from './support/fixtures';
 import { drawnIds } from './support/map';
 
 const TITLE = 'Flush hydrant 12';
 const row = (page, title = TITLE) => button(page, new RegExp(`^${title}`));
-
-async function addPhoto(page) {
-  const create = { width: 800, height: 600, channels: 3, background: '#4a7' };
-  const buffer = await sharp({ create }).jpeg().toBuffer();
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Add photo').click();
-  await (await chooser).setFiles({ name: 'site.jpg', mimeType: 'image/jpeg', buffer });
-  await expect(button(page, /^Photo/)).toBeVisible();
-}
 
 test('acceptance check 2: a worker with no tasks is told so', async ({ open, crew }) => {
   await expect(shown(await open(crew.worker), 'No tasks assigned.')).toBeVisible();

@@ -2,20 +2,14 @@ import fs from 'node:fs';
 import sharp from 'sharp';
 import { SITE } from '../tests/support/crew';
 import { UPRIGHT, lookAt, samplePhoto, upload } from '../tests/support/mediaSamples';
+import { feedChooser } from './support/files';
 import { DESK, ON_SITE, PHONE, button, expect, expectAccessible, shown, test } from './support/fixtures';
 import { recordVideo, slowedDown } from './support/recording';
 
 const openTask = (page) => button(page, /^Inspect hydrant/).click();
 const tiles = (page, noun) => button(page, new RegExp(`^${noun}, `));
 const file = (name, mimeType, buffer) => ({ name, mimeType, buffer });
-
-async function pick(page, type, chosen) {
-  const add = button(page, `Add ${type}`);
-  await expect(add).not.toHaveAttribute('aria-busy', 'true');
-  const chooser = page.waitForEvent('filechooser');
-  await add.click();
-  await (await chooser).setFiles(chosen);
-}
+const pick = (page, type, chosen) => feedChooser(page, `Add ${type}`, chosen);
 
 async function arrived({ dispatcher }, count) {
   await expect.poll(async () => (await dispatcher.pull()).media.length).toBe(count);
@@ -190,4 +184,26 @@ test('a long series loads only its newest thumbnails, and the viewer only its ne
   await tiles(office, 'Photo').nth(15).click();
   await expect(office.getByRole('img', { name: /^Photo taken/ })).toBeInViewport();
   await expect.poll(() => fetched(/^GET \/media\/[^/]+$/)).toBe(3);
+});
+
+test('a photo is geotagged though the browser has not moved for minutes', async ({ open, crew }) => {
+  await crew.addTask({ status: 'inProgress' });
+  const phone = await open(crew.worker, ON_SITE);
+  await phone.clock.setSystemTime(Date.now() + 5 * 60_000);
+  await openTask(phone);
+  const chooser = phone.waitForEvent('filechooser');
+  await button(phone, 'Add photo').click();
+  // The file must be as new as the page's clock says, which only the page can make it.
+  await (await chooser).element().evaluate(
+    (input, bytes) => {
+      const files = new DataTransfer();
+      files.items.add(
+        new File([new Uint8Array(bytes)], 'site.jpg', { type: 'image/jpeg', lastModified: Date.now() }),
+      );
+      input.files = files.files;
+      input.dispatchEvent(new Event('change'));
+    },
+    [...(await samplePhoto())],
+  );
+  expect(await arrived(crew, 1)).toMatchObject([SITE]);
 });

@@ -1,3 +1,4 @@
+import { feedChooser } from './files';
 import { button, expect, expectAccessible, openTab } from './fixtures';
 
 export const fill = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
@@ -14,11 +15,12 @@ export async function choose(page, field, option) {
   await page.getByRole('radio', { name: option }).click();
 }
 
-export async function chooseFile(page, name, text) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, /^(Choose|Add another) file/).click();
-  await (await chooser).setFiles({ name, mimeType: 'application/geo+json', buffer: Buffer.from(text) });
-}
+export const chooseFile = (page, name, text) =>
+  feedChooser(page, /^(Choose|Add another) file/, {
+    name,
+    mimeType: 'application/geo+json',
+    buffer: Buffer.from(text),
+  });
 
 /** Saves the open form and finds its record in the list. */
 export async function save(page, name) {

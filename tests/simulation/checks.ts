@@ -24,7 +24,7 @@ const describe = ({ device, entity, action, id, state }, edit = '') =>
 const sets = ({ type, details }, { path, value }) =>
   (path === 'status' && type === value) || details.values?.[path] === value;
 
-function checkTaskEdit(write, edit, history, kept) {
+function checkTaskEdit({ restoredText = '' }, write, edit, history, kept) {
   const own = history.filter((event) => event.at === write.at && sets(event, edit));
   const others = history.filter(
     ({ userId, type }) => userId !== write.device.person.id && type !== 'conflict',
@@ -42,7 +42,9 @@ function checkTaskEdit(write, edit, history, kept) {
   }
   const replaced = event?.type === 'edited' && event.details.previous[edit.path];
   if (replaced && replaced.includes('#') && !replaced.startsWith(`${write.device.name}#`)) {
-    assert.ok(write.seen.has(replaced), `${describe(write, edit)} replaced ${replaced} unseen`);
+    // A restore can bring back a value older than the one that the device saw and meant to replace.
+    const older = restoredText.includes(`"${replaced}"`);
+    assert.ok(older || write.seen.has(replaced), `${describe(write, edit)} replaced ${replaced} unseen`);
   }
 }
 
@@ -92,7 +94,7 @@ async function checkWrite(world, write, view) {
   if (write.action === 'delete') assert.ok(kept || record?.deleted, `${describe(write)} is lost`);
   const history = [...view.event.values()].filter(({ taskId }) => taskId === write.id);
   for (const edit of write.edits ?? []) {
-    if (write.entity === 'task') checkTaskEdit(write, edit, history, kept);
+    if (write.entity === 'task') checkTaskEdit(world, write, edit, history, kept);
     if (write.entity === 'object') checkObjectEdit(world, write, edit, kept);
   }
 }

@@ -54,7 +54,12 @@ const EVENTS = {
       if (!world.backup) return;
       world.net.cutAll();
       await world.office.restore(world.backup.tables);
-      Object.assign(world, { restored: true, objectVersions: [...world.backup.versions] });
+      const restoredText =
+        world.backup.tables
+          .flat()
+          .map(({ body }) => body)
+          .join() + (world.restoredText ?? '');
+      Object.assign(world, { restored: true, restoredText, objectVersions: [...world.backup.versions] });
     },
   ],
 };

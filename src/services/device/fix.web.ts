@@ -23,6 +23,10 @@ export async function askForLocation(): Promise<LocationAccess> {
   return status?.state === 'denied' ? 'denied' : 'precise';
 }
 
-export const currentFix = (): Promise<Fix | null> => locate({ enableHighAccuracy: true, maximumAge: 0 });
+/** The browser vouches that this is not cached, yet may keep the time at which the position last changed. */
+export async function currentFix(): Promise<Fix | null> {
+  const fix = await locate({ enableHighAccuracy: true, maximumAge: 0 });
+  return fix && { ...fix, at: Date.now() };
+}
 
 export const lastFix = (): Promise<Fix | null> => locate({ maximumAge: Infinity, timeout: 0 });
