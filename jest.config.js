@@ -1,4 +1,5 @@
 const fs = require('node:fs');
+const os = require('node:os');
 const path = require('node:path');
 
 // Jest loads CommonJS only, so packages that ship just ES modules go through Babel.
@@ -45,6 +46,9 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 240_000,
+  // Tests mostly wait on a server, and one process would keep every suite's copy of the app in memory.
+  maxWorkers: Math.max(2, os.availableParallelism() - 1),
+  workerIdleMemoryLimit: '1500MB',
   globalSetup: '<rootDir>/tests/support/buildServer.js',
   projects: [
     {
