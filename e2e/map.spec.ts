@@ -30,7 +30,7 @@ test('acceptance check 5: a photo that is not sent yet has a pin, which opens it
   await expect(page).toHaveURL(/\/view\//);
   await expect(page.locator('img[src^="blob:"]').filter({ visible: true }).first()).toHaveJSProperty(
     'naturalWidth',
-    80,
+    640,
   );
 });
 

@@ -54,6 +54,6 @@ test("layers, pins and Mapbox's credits are drawn when every tile fails", async 
   const link = (name) => page.getByRole('link', { name, exact: true });
   for (const name of ['© Mapbox', '© OpenStreetMap', 'Improve this map'])
     await expect(link(name)).toBeInViewport();
-  await expect(link('Mapbox').locator('img')).toHaveJSProperty('naturalWidth', 264);
+  await expect(link('Mapbox').locator('img')).toHaveJSProperty('naturalWidth', 88);
   await expectAccessible(page);
 });

@@ -186,24 +186,15 @@ test('a long series loads only its newest thumbnails, and the viewer only its ne
   await expect.poll(() => fetched(/^GET \/media\/[^/]+$/)).toBe(3);
 });
 
-test('a photo is geotagged though the browser has not moved for minutes', async ({ open, crew }) => {
+test('a photo is geotagged though the browser has not moved for minutes', async ({ open, crew }, info) => {
   await crew.addTask({ status: 'inProgress' });
   const phone = await open(crew.worker, ON_SITE);
-  await phone.clock.setSystemTime(Date.now() + 5 * 60_000);
   await openTask(phone);
-  const chooser = phone.waitForEvent('filechooser');
-  await button(phone, 'Add photo').click();
-  // The file must be as new as the page's clock says, which only the page can make it.
-  await (await chooser).element().evaluate(
-    (input, bytes) => {
-      const files = new DataTransfer();
-      files.items.add(
-        new File([new Uint8Array(bytes)], 'site.jpg', { type: 'image/jpeg', lastModified: Date.now() }),
-      );
-      input.files = files.files;
-      input.dispatchEvent(new Event('change'));
-    },
-    [...(await samplePhoto())],
-  );
+  const later = new Date(Date.now() + 5 * 60_000);
+  const photo = info.outputPath('site.jpg');
+  fs.writeFileSync(photo, await samplePhoto());
+  fs.utimesSync(photo, later, new Date(later.getTime() + 30_000));
+  await phone.clock.setSystemTime(later);
+  await pick(phone, 'photo', photo);
   expect(await arrived(crew, 1)).toMatchObject([SITE]);
 });
