@@ -260,16 +260,17 @@ describe('recovery', () => {
     expect(await atOffice()).toMatchObject([{ taskId: task.id, ...SITE }]);
   });
 
+  const leave = (name, bytes) => files.set(`${Paths.cache}/ImagePicker/${name}`, bytes);
+  async function killBehindCamera(type = 'photo') {
+    const opened = new Promise((resolve) =>
+      Picker.launchCameraAsync.mockImplementationOnce(() => (resolve(), never())),
+    );
+    void captureMedia(engine, task.id, type);
+    await opened;
+    await restart();
+  }
+
   test('Android’s camera file is found when the picker forgot its request, and no older or empty one', async () => {
-    const leave = (name, bytes) => files.set(`${Paths.cache}/ImagePicker/${name}`, bytes);
-    async function killBehindCamera() {
-      const opened = new Promise((resolve) =>
-        Picker.launchCameraAsync.mockImplementationOnce(() => (resolve(), never())),
-      );
-      void captureMedia(engine, task.id, 'photo');
-      await opened;
-      await restart();
-    }
     reloadAppAsync.mockClear();
     leave('older.jpeg', Object.assign(Buffer.from(photo), { modifiedAt: Date.now() - 5_000 }));
     await killBehindCamera();
@@ -283,6 +284,18 @@ describe('recovery', () => {
     await recoverCaptures(engine);
     await engine.syncNow();
     expect(await atOffice()).toMatchObject(onAndroid ? [{ taskId: task.id }] : []);
+  });
+
+  test('a recovered video is measured, and one that is too long is refused with its length', async () => {
+    async function recover(seconds) {
+      await killBehindCamera('video');
+      leave(`${seconds}.mp4`, Object.assign(Buffer.from(sampleVideo()), { seconds }));
+      return (await recoverCaptures(engine))[0].problem;
+    }
+    expect(await recover(75)).toContain(onAndroid ? 'This video is 75 s long.' : 'Take the video again.');
+    await recover(59);
+    await engine.syncNow();
+    expect(await atOffice()).toMatchObject(onAndroid ? [{ type: 'video' }] : []);
   });
 
   test('a photo that could not be queued is kept for another try', async () => {

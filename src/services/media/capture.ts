@@ -7,7 +7,7 @@ import { newId } from '../ids';
 import type { Capture, SyncEngine } from '../sync';
 import { FixSearch } from './fixSearch';
 import { geotagOf } from './geotag';
-import { keep, nameOf, release } from './keep';
+import { OverLimit, keep, nameOf, release } from './keep';
 import { clearNote, readNotes, saveNote, type Note } from './note';
 import { canLocate, type Fix, type LocationAccess, type Shot } from './types';
 import { watchForWipe } from './wipe';
@@ -140,7 +140,8 @@ export async function recoverCaptures(engine: SyncEngine): Promise<Recovery[]> {
       // A kept file's note stays, so that the next start tries again.
       if (!(error instanceof NotQueued)) await clearNote(note);
       const retake = `The app was closed before it could be stored. Take the ${type} again.`;
-      recoveries.push({ taskId, type, problem: error instanceof NotQueued ? error.message : retake });
+      const explained = error instanceof NotQueued || error instanceof OverLimit;
+      recoveries.push({ taskId, type, problem: explained ? error.message : retake });
     }
   }
   return recoveries;

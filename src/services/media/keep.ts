@@ -15,6 +15,9 @@ const EXTENSIONS: Record<string, string> = {
   'video/webm': 'webm',
 };
 
+/** The shot is too long or too large to keep. */
+export class OverLimit extends Error {}
+
 export const nameOf = (id: string, { contentType }: Shot): string =>
   `${id}.${EXTENSIONS[contentType] ?? 'mp4'}`;
 
@@ -34,7 +37,9 @@ async function keepStill(name: string): Promise<void> {
 
 async function moveIn({ type, uri, seconds }: Shot, name: string): Promise<number> {
   if (seconds !== null && seconds > LIMITS.videoSeconds + VIDEO_SLACK_SECONDS) {
-    throw new Error(`This video is ${Math.round(seconds)} s long. The limit is ${LIMITS.videoSeconds} s.`);
+    throw new OverLimit(
+      `This video is ${Math.round(seconds)} s long. The limit is ${LIMITS.videoSeconds} s.`,
+    );
   }
   await keepFile(type === 'photo' ? await toJpeg(uri, LIMITS.photoEdgePx) : uri, name);
   if (type === 'video') await keepStill(name);
@@ -49,7 +54,7 @@ export async function keep(shot: Shot, name: string): Promise<number> {
     if (bytes === 0)
       throw new Error('The camera returned an empty file. Check the free space and try again.');
     if (bytes > limit)
-      throw new Error(`This ${shot.type} is ${formatBytes(bytes)}. The limit is ${formatBytes(limit)}.`);
+      throw new OverLimit(`This ${shot.type} is ${formatBytes(bytes)}. The limit is ${formatBytes(limit)}.`);
     return bytes;
   } catch (error) {
     await release(name);

@@ -73,14 +73,19 @@ jest.mock('expo-image', () => {
 });
 
 jest.mock('expo-video', () => {
-  const playerOf = (source) => ({
-    source,
-    addListener: () => ({ remove() {} }),
-    pause() {},
-    replaceAsync: async () => {},
-    generateThumbnailsAsync: async () => [],
-    release() {},
-  });
+  function playerOf(source) {
+    const listeners = {};
+    return {
+      source,
+      addListener: (event, listener) => ((listeners[event] = listener), { remove() {} }),
+      pause() {},
+      // A test may give a buffer its `seconds`.
+      replaceAsync: async (uri) =>
+        listeners.sourceLoad?.({ duration: require('expo-file-system').files.get(uri)?.seconds ?? 0 }),
+      generateThumbnailsAsync: async () => [],
+      release() {},
+    };
+  }
   const useVideoPlayer = (source) => require('react').useMemo(() => playerOf(source), [source]);
   return { VideoView: 'VideoView', useVideoPlayer, createVideoPlayer: jest.fn(playerOf) };
 });
