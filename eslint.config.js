@@ -46,6 +46,16 @@ module.exports = defineConfig([
       ...Object.assign({}, ...typescript.configs.recommended.map((config) => config.rules)),
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+      // A phone cannot draw text outside <Text>, and neither Jest nor the web build says so.
+      'no-restricted-syntax': [
+        'error',
+        ...['JSXText[value=/\\S|^ +$/]', 'JSXExpressionContainer > :matches(Literal, TemplateLiteral)'].map(
+          (text) => ({
+            selector: `JSXElement[openingElement.name.name!="Text"] > ${text}`,
+            message: 'Put text inside <Text>.',
+          }),
+        ),
+      ],
     },
   },
   {

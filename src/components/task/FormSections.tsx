@@ -69,7 +69,7 @@ export function When({ form, set, errors, mark }: Props) {
             value={form.dueDay}
             onChange={(dueDay) => dueDay && set({ dueDay })}
           />
-        </View>{' '}
+        </View>
         <View ref={mark('dueTime')} collapsable={false} style={styles.half}>
           <TextField
             label="Due time"
