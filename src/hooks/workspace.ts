@@ -16,6 +16,13 @@ export function useSyncStatus<Value>(pick: (status: SyncStatus) => Value): Value
   return useStore(useCurrentWorkspace().store, ({ status }) => pick(status));
 }
 
+/** Whether stored records are still being read, or the first sync is under way. */
+export const useArriving = (): boolean =>
+  useSyncStatus(
+    ({ loaded, syncedAt, offline, pullProblem }) =>
+      loaded !== 'all' || (syncedAt === null && !offline && !pullProblem),
+  );
+
 /** `pick` must return something stable: a record, a list from `records`, or a plain value. */
 export function useRecords<Value>(pick: (records: Records) => Value): Value {
   return useStore(useCurrentWorkspace().store, ({ records }) => pick(records));

@@ -89,6 +89,20 @@ test('the map opens on the work, and everything that overlaps can be reached', a
   expect(screen.queryByTestId('map-card')).toBeNull();
 });
 
+test.each([
+  ['the work', near(9000)],
+  ['the own position, if there is no work', null],
+])('when the GPS answers before the first sync, the map opens on %s', async (_name, location) => {
+  await world.addTask({ location });
+  let answer;
+  world.server.fail('held', { path: '/sync', until: new Promise((resolve) => (answer = resolve)) });
+  setGps({ current: fixAt(SITE) });
+  await openMap(world.worker);
+  await waitFor(() => expect(drawn('me$')).toHaveLength(1));
+  answer();
+  await waitFor(() => expect(mapRig.stops.at(-1).center).toEqual(positionOf(location ?? SITE)));
+});
+
 test("a dispatcher sees a worker's last position with its age, and their own", async () => {
   const { worker } = world;
   await worker.update('user', worker.user, { trackingEnabled: true });

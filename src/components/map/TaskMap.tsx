@@ -1,11 +1,12 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { canDispatch, isActive, type LayerObject, type Task } from '../../../domain';
+import { canDispatch, type LayerObject, type Task } from '../../../domain';
 import { useLayerSources, useMapLayers } from '../../hooks/useLayerObjects';
 import { useHitShape } from '../../hooks/useHitShape';
+import { useMapView } from '../../hooks/useMapView';
 import { useOwnPosition } from '../../hooks/useOwnPosition';
 import { useWorkPins } from '../../hooks/useWorkPins';
-import { useEngine, useMe, useOrgId } from '../../hooks/workspace';
+import { useMe, useOrgId } from '../../hooks/workspace';
 import type { Hit } from '../../services/map/hits';
 import {
   markSource,
@@ -13,11 +14,9 @@ import {
   pointAt,
   taskSource,
   viewOf,
-  viewOfObjects,
   viewOfShape,
   viewOfWork,
   workerSource,
-  type Viewpoint,
 } from '../../services/map/scene';
 import { colors } from '../../theme';
 import { markColors } from '../../theme/mapColors';
@@ -43,28 +42,16 @@ export function TaskMap(props: Props) {
 
 function OrganizationMap({ tasks: given, focus }: Props) {
   const me = useMe();
-  const { records } = useEngine();
   const layers = useMapLayers();
   const { tasks, media, positions } = useWorkPins(given);
   const { position, locate } = useOwnPosition();
   const [picked, setPicked] = useState<Picked | null>(focus ? { hits: [focus], at: 0 } : null);
-  const [view, setView] = useState<Viewpoint | null>(null);
   const [hidden, setHidden] = useState<readonly string[]>(NONE);
   const [sheet, setSheet] = useState<'search' | 'layers' | null>(null);
   const chosen = useHitShape(picked?.hits[picked.at], tasks);
-
+  const wanted = useMemo(() => focus && chosen && viewOfShape(chosen), [focus, chosen]);
+  const [view, setView] = useMapView({ tasks, media, position, wanted });
   const work = useMemo(() => viewOfWork(tasks, media), [tasks, media]);
-
-  // The map opens on the work as soon as there is some, and then stays where the user puts it.
-  if (!view) {
-    const opening = focus
-      ? chosen && viewOfShape(chosen)
-      : (viewOfWork(tasks.filter(isActive), media) ??
-        work ??
-        viewOfObjects(records.all('object'), layers) ??
-        (position && viewOf(position)));
-    if (opening) setView(opening);
-  }
 
   const shown = <Item,>(id: string, items: readonly Item[]) => (hidden.includes(id) ? NONE : items);
   const [shownTasks, shownMedia] = [shown('tasks', tasks), shown('media', media)];

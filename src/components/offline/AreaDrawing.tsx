@@ -2,16 +2,10 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isActive, type Bbox, type LatLng } from '../../../domain';
 import { useLayerSources, useMapLayers } from '../../hooks/useLayerObjects';
+import { useMapView } from '../../hooks/useMapView';
 import { useOwnPosition } from '../../hooks/useOwnPosition';
-import { useList, useRecords } from '../../hooks/workspace';
-import {
-  markSource,
-  taskSource,
-  viewOf,
-  viewOfObjects,
-  viewOfWork,
-  type Viewpoint,
-} from '../../services/map/scene';
+import { useList } from '../../hooks/workspace';
+import { markSource, taskSource, viewOf } from '../../services/map/scene';
 import {
   bboxOf,
   cornersOf,
@@ -35,18 +29,9 @@ interface Props {
 export function AreaDrawing({ hiddenLayerIds, corners, onChange }: Props) {
   const layers = useMapLayers();
   const tasks = useList('task');
-  const objects = useRecords((records) => records.all('object'));
   const { position, locate } = useOwnPosition();
-  const [view, setView] = useState<Viewpoint | null>(null);
+  const [view, setView] = useMapView({ tasks, position, wanted: corners.length > 0 ? null : undefined });
   const [visible, setVisible] = useState<Bbox | null>(null);
-
-  if (!view && corners.length === 0) {
-    const opening =
-      viewOfWork(tasks.filter(isActive), []) ??
-      viewOfObjects(objects, layers) ??
-      (position && viewOf(position));
-    if (opening) setView(opening);
-  }
 
   const layerSources = useLayerSources(layers, hiddenLayerIds);
   const pins = useMemo(() => taskSource(tasks.filter(isActive)), [tasks]);

@@ -1,31 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LIMITS, isActive, type Bbox } from '../../../domain';
-import { MapCanvas } from '../../components/map/MapCanvas';
+import { LIMITS } from '../../../domain';
 import { AreaCard } from '../../components/offline/AreaCard';
+import { AreaMap } from '../../components/offline/AreaMap';
 import { MapAndPanel } from '../../components/offline/MapAndPanel';
 import { Button, EmptyState, Loading, Page, ProgressBar, Text } from '../../components/ui';
 import { useOfflineAreas } from '../../hooks/useOfflineAreas';
-import { useList } from '../../hooks/workspace';
-import { markSource, taskSource, type Viewpoint } from '../../services/map/scene';
-import { outlinesOf } from '../../services/offline/rectangle';
+import type { Viewpoint } from '../../services/map/scene';
 import { totalBytes } from '../../services/offline/size';
-import { colors, space } from '../../theme';
+import { space } from '../../theme';
 import { formatBytes } from '../../utils/format';
-
-const ignoreTap = () => undefined;
-
-/** Moves to the area when it is another, and each time `asked` is a new object. */
-function AreaMap({ bbox, asked }: { bbox: Bbox; asked: Viewpoint | undefined }) {
-  const tasks = useList('task');
-  const view = useMemo(() => asked ?? { bounds: bbox }, [asked, bbox]);
-  const sources = useMemo(
-    () => [markSource('area', outlinesOf([bbox]), colors.info, 6), taskSource(tasks.filter(isActive))],
-    [bbox, tasks],
-  );
-  return <MapCanvas sources={sources} view={view} onPress={ignoreTap} />;
-}
 
 export function OfflineAreas() {
   const navigation = useNavigation();
@@ -64,7 +49,7 @@ export function OfflineAreas() {
   const used = totalBytes(areas);
   return (
     <MapAndPanel
-      map={<AreaMap bbox={shown.bbox} asked={shown.id === asked?.id ? asked.view : undefined} />}
+      map={<AreaMap area={shown} asked={shown.id === asked?.id ? asked.view : undefined} />}
       mapShare={0.5}
       actions={add}
     >

@@ -29,6 +29,7 @@ export const fixAt = ({ lat, lng }, { ageMs = 0, accuracy = 8, ...extra } = {}) 
 /** `current` is a fix, or a promise of one; without it the GPS has no signal. */
 export function setGps({ current = undefined, last = null, on = true, permission = { granted: true } } = {}) {
   Location.hasServicesEnabledAsync.mockResolvedValue(on);
+  Location.getForegroundPermissionsAsync.mockResolvedValue(permission);
   Location.requestForegroundPermissionsAsync.mockResolvedValue(permission);
   Location.getLastKnownPositionAsync.mockResolvedValue(last);
   Location.getCurrentPositionAsync.mockImplementation(
