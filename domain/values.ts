@@ -1,5 +1,5 @@
 import { daySchema } from './primitives';
-import type { AttributeValue, FieldType, FieldValue, Layer, LayerObject } from './records';
+import type { AttributeDef, AttributeValue, FieldType, FieldValue, Layer, LayerObject } from './records';
 
 /** Zero is filled; spaces and an empty list are not. */
 export function isFilled(value: FieldValue | undefined): value is NonNullable<FieldValue> {
@@ -24,14 +24,16 @@ export function typeProblem(
   return !isFilled(value) || fits(value) ? null : `${def.label} must be ${name}.`;
 }
 
-const NAME_KEYS = /^(name|title|label)$/i;
+/** An attribute that was added by hand has a random key, so its label counts too. */
+const isName = ({ key, label }: AttributeDef) =>
+  [key, label].some((word) => /^(name|title|label)$/i.test(word));
 
 /** What people call an object: its name attribute, else its first text, else its layer. */
 export function objectName(object: LayerObject, layer: Layer | undefined): string {
   const filled = (key: string): AttributeValue | undefined =>
     isFilled(object.attributes[key]) ? object.attributes[key] : undefined;
   const defs = (layer?.schema ?? []).filter((def) => def.type !== 'choice' && filled(def.key) !== undefined);
-  const named = defs.find((def) => NAME_KEYS.test(def.key)) ?? defs.find((def) => def.type === 'text');
+  const named = defs.find(isName) ?? defs.find((def) => def.type === 'text');
   if (named) return String(filled(named.key));
   return [layer?.name ?? 'Object', defs[0] && filled(defs[0].key)].join(' ').trim();
 }
