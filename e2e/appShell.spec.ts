@@ -65,3 +65,14 @@ test('the app reloads with no signal, with its tasks and unsent work, and picks 
     [],
   );
 });
+
+test('the browser is asked to protect the site’s storage once it holds work', async ({ open, crew }) => {
+  await crew.addTask();
+  const page = await open(crew.worker);
+  await page.evaluate('window.asked = 0; void (navigator.storage.persist = async () => ++window.asked > 0)');
+  await button(page, /Inspect hydrant/).click();
+  await button(page, 'Accept').click();
+  await button(page, 'Start').click();
+  await expect(button(page, 'Complete')).toBeVisible();
+  expect(await page.evaluate('window.asked')).toBe(1);
+});

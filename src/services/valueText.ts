@@ -8,7 +8,8 @@ import {
 } from '../../domain';
 import { marksOf, writeNumber } from '../../domain/numbers';
 import { formatDay } from '../utils/dates';
-import { deviceLocale, lazy } from '../utils/locale';
+import { lazy } from '../utils/lazy';
+import { deviceLocale } from '../utils/locale';
 import type { Records } from './sync';
 
 export const deviceMarks = lazy(() => marksOf(deviceLocale()));

@@ -3,7 +3,7 @@ import { createApi, type Api } from './api';
 import { connectPeers } from './device/peers';
 import { watchPresence } from './device/presence';
 import { serverUrl } from './device/serverUrl';
-import { deviceStorage } from './device/storage';
+import { deviceStorage, protectStorage } from './device/storage';
 import { newId } from './ids';
 import { createMediaPort } from './media/port';
 import { SyncEngine, systemClock } from './sync';
@@ -38,6 +38,7 @@ export async function openWorkspace(
     await engine.stop();
     throw error;
   }
+  engine.writes.queued.listen(protectStorage);
   const unwatch = watchPresence(engine);
   return {
     api,

@@ -1,5 +1,7 @@
-import { deviceLocale, lazy } from './locale';
+import { lazy } from './lazy';
+import { deviceLocale } from './locale';
 
+// Making a formatter costs far more than using one.
 const upToOneDecimal = lazy(() => new Intl.NumberFormat(deviceLocale(), { maximumFractionDigits: 1 }));
 
 /** Grouped, and rounded to one decimal: for counts and sizes, not for values that users entered. */

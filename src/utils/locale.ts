@@ -12,9 +12,3 @@ export function firstWeekday(): number {
     Intl.Locale && (new Intl.Locale(deviceLocale()) as object);
   return (locale?.getWeekInfo?.().firstDay ?? 1) % 7;
 }
-
-/** Making an Intl formatter costs far more than using one, so each is made once, on first use. */
-export function lazy<T>(make: () => T): () => T {
-  let value: T | undefined;
-  return () => (value ??= make());
-}

@@ -1,5 +1,5 @@
 import { clear, createStore, del, get, set } from 'idb-keyval';
-import { lazy } from '../../utils/locale';
+import { lazy } from '../../utils/lazy';
 
 const store = lazy(() => createStore('field-survey-media', 'files'));
 const addresses = new Map<string, string>();

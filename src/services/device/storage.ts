@@ -30,3 +30,6 @@ export const deviceStorage: KeyValueStore = {
     if (keys.length > 0) await AsyncStorage.multiRemove(keys);
   },
 };
+
+/** A phone never clears an app's storage to make room. */
+export function protectStorage(): void {}

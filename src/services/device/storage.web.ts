@@ -1,4 +1,5 @@
 import { createStore, delMany, getMany, keys, promisifyRequest, set } from 'idb-keyval';
+import { lazy } from '../../utils/lazy';
 import type { KeyValueStore } from '../sync';
 
 // IndexedDB, because AsyncStorage's web version stops at 5 MB.
@@ -11,6 +12,11 @@ export const deviceStorage: KeyValueStore = {
   set: (key, value) => set(key, value, store),
   remove: (names) => delMany([...names], store),
 };
+
+/** Asks the browser, once, not to clear the site's data when the disk runs low. Plain HTTP cannot ask. */
+export const protectStorage: () => void = lazy(async () => {
+  await (navigator.storage as StorageManager | undefined)?.persist().catch(() => undefined);
+});
 
 /** Writes only while `guard` holds `expected`. One transaction checks and writes, so no tab comes between. */
 export function fencedStorage(guard: string, expected: string): KeyValueStore {
