@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { MESSAGES } from '../../domain';
 import { toast } from '../components/ui';
 import { localNotifier } from '../services/notifier';
 import { isNotice, targetOf, type Entry } from '../services/sync';
@@ -12,7 +13,7 @@ function wordsFor(entry: Entry) {
     return { kind: 'error', title: `Not sent: ${entry.subject}`, detail: entry.problem } as const;
   return {
     kind: 'warning',
-    title: targetOf(entry).kind === 'task' ? 'Task changed by dispatcher' : 'Object changed by someone else',
+    title: targetOf(entry).kind === 'task' ? MESSAGES.taskChanged : 'Object changed by someone else',
     detail: `${entry.subject}. Tap to see what you entered.`,
   } as const;
 }

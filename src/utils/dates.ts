@@ -1,3 +1,9 @@
+import type { Day } from 'date-fns';
+// One by one, since Metro would bundle the whole library.
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { formatISO } from 'date-fns/formatISO';
+import { startOfWeek } from 'date-fns/startOfWeek';
 import { getCalendars } from 'expo-localization';
 import { deviceLocale, firstWeekday } from './locale';
 
@@ -20,24 +26,20 @@ export const endOfDay = (day: string): Date => new Date(`${day}T23:59:59.999`);
 const toDate = (moment: Moment): Date =>
   typeof moment === 'string' && DAY_STRING.test(moment) ? startOfDay(moment) : new Date(moment);
 
-export function toDayString(moment: Moment = Date.now()): string {
-  const date = toDate(moment);
-  const pad = (value: number, length = 2) => String(value).padStart(length, '0');
-  return `${pad(date.getFullYear(), 4)}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
-}
+export const toDayString = (moment: Moment = Date.now()): string =>
+  formatISO(toDate(moment), { representation: 'date' });
 
 /** Whether an instant is the last of its day on this device, as a due date without a time is. */
 export const isEndOfDay = (moment: Moment): boolean =>
   endOfDay(toDayString(moment)).getTime() - toDate(moment).getTime() < 1000;
 
-export function shiftDay(day: string, days: number): string {
-  const date = startOfDay(day);
-  date.setDate(date.getDate() + days);
-  return toDayString(date);
-}
+export const shiftDay = (day: string, days: number): string => toDayString(addDays(startOfDay(day), days));
+
+export const shiftMonth = (day: string, months: number): string =>
+  toDayString(addMonths(startOfDay(day), months));
 
 export function thisWeek(now: Moment = Date.now()): DayRange {
-  const from = shiftDay(toDayString(now), -((toDate(now).getDay() - firstWeekday() + 7) % 7));
+  const from = toDayString(startOfWeek(toDate(now), { weekStartsOn: firstWeekday() as Day }));
   return { from, to: shiftDay(from, 6) };
 }
 

@@ -1,4 +1,4 @@
-import { LIMITS, type AttributeDef, type CustomFieldDef, type FieldValue } from '../../../domain';
+import { LIMITS, isFilled, type AttributeDef, type CustomFieldDef, type FieldValue } from '../../../domain';
 import { DataObjectsField } from '../map/DataObjectsField';
 import { DateField, TextField } from '../ui';
 import { ChoiceInput } from './ChoiceInput';
@@ -23,7 +23,7 @@ interface Props {
 /** The control for a task field or a layer attribute, by its type. */
 export function ValueInput({ def, value, unread, onChange, onProblem, onDone, ...shown }: Props) {
   const field = { label: def.label, required: def.required, ...shown };
-  const text = typeof value === 'string' && value !== '' ? value : null;
+  const text = typeof value === 'string' && isFilled(value) ? value : null;
 
   function pick(picked: FieldValue) {
     onChange(picked);

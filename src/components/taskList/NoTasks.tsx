@@ -1,3 +1,4 @@
+import { MESSAGES } from '../../../domain';
 import { useList, useSyncStatus } from '../../hooks/workspace';
 import { EmptyState, Loading } from '../ui';
 
@@ -29,7 +30,7 @@ export function NoTasks({ filtered, board, onClear, onRetry }: Props) {
     return (
       <EmptyState
         icon="clipboard-check-outline"
-        title="No tasks assigned."
+        title={MESSAGES.noTasks}
         hint={board ? firstStep : 'New tasks appear here by themselves.'}
       />
     );

@@ -9,7 +9,7 @@ import {
   formatMonth,
   formatWeekday,
   shiftDay,
-  startOfDay,
+  shiftMonth,
   thisWeek,
   toDayString,
 } from '../../utils/dates';
@@ -31,12 +31,7 @@ const firstOfMonth = (day: string) => `${day.slice(0, 7)}-01`;
 export function MonthView({ from, to, onPick }: Props) {
   const today = toDayString();
   const [month, setMonth] = useState(firstOfMonth(from ?? today));
-
-  function move(months: number) {
-    const date = startOfDay(month);
-    date.setMonth(date.getMonth() + months);
-    setMonth(toDayString(date));
-  }
+  const move = (months: number) => setMonth(shiftMonth(month, months));
 
   return (
     <View style={styles.frame}>
