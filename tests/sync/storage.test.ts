@@ -1,8 +1,9 @@
+import { PAGE } from '../../backend/src/services/sync';
 import withStorageCap from '../../plugins/withStorageCap';
 import { STORAGE_FORMAT } from '../../src/services/sync';
 import { KEEP } from '../../src/services/sync/journal';
 import { addPhoto, memoryStorage, openDevice } from '../support/memoryDevice';
-import { addPointLayer, deviceWithTask, reopen, until, withTask } from '../support/syncedDevice';
+import { addPointLayer, countOf, deviceWithTask, reopen, until, withTask } from '../support/syncedDevice';
 import { testWorld } from '../support/testWorld';
 
 const world = testWorld();
@@ -107,6 +108,24 @@ test.each([
   world.server.heal();
   expect(await engine.syncNow()).toBe(true);
   expect([records.all('task').length, shown().status]).toEqual([2, 'accepted']);
+});
+
+test('the next page is asked for while the last is stored, and its failure loses neither', async () => {
+  const objects = await addPointLayer(world, 1.5 * PAGE.rows);
+  const device = await openDevice(world.server, world.worker);
+  const asked = () => countOf(world.server, 'GET /sync');
+  const [before, { set }] = [asked(), device.storage];
+  device.storage.set = async (...args) => {
+    while (asked() < before + 2) await new Promise(setImmediate);
+    await set(...args);
+  };
+  world.server.fail('slow', { path: '/sync', ms: 0, times: 1 });
+  world.server.fail('refusing', { path: '/sync', status: 503, times: 1 });
+  expect(await device.engine.sync()).toBe(false);
+
+  const { engine, records } = await reopen(world, device);
+  expect(await engine.sync()).toBe(true);
+  expect([asked() - before, records.all('object').length]).toEqual([3, objects.length]);
 });
 
 test('items of a newer format, or damaged, are counted and left as they are', async () => {

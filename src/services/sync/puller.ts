@@ -14,6 +14,12 @@ import type { Journal } from './journal';
 
 const PAGE_TIMEOUT_MS = 60_000;
 
+interface Reply {
+  page: SyncPage;
+  /** Items up to this order were answered before the request, so the cache has them once the pull ends. */
+  settled: number;
+}
+
 /** Brings the cache up to date, page by page. */
 export class Puller {
   /** Tasks that have just been given to this user. */
@@ -42,11 +48,11 @@ export class Puller {
 
   /** Resolves with whether the pull reached the end. */
   readonly run = coalesced(async (): Promise<boolean> => {
-    const { report, stopped } = this.context;
+    const { report } = this.context;
     await this.cacheLoaded();
     report({ pulling: true });
     try {
-      while (!stopped() && (await this.pullPage()));
+      await this.pullPages();
       await this.journal.prune();
       report({ pulling: false, pullProblem: null });
       return true;
@@ -57,24 +63,48 @@ export class Puller {
     }
   });
 
-  /** Returns whether there is more. */
-  private async pullPage(): Promise<boolean> {
-    const { api, cache, outbox, overlay, clock, report } = this.context;
-    // Whatever was answered before this request is in the cache once the pull ends.
+  private async pullPages(): Promise<void> {
+    const { cache, clock } = this.context;
+    let next: Promise<Reply> | undefined = this.request(cache.mark.cursor);
+    while (next) {
+      const reply: Reply = await next;
+      if (!(await this.continuesCache(reply.page))) {
+        next = this.request('');
+        continue;
+      }
+      next = reply.page.more ? this.request(reply.page.cursor) : undefined;
+      if (next) {
+        // It downloads while this page is stored, and its failure is met in the next round.
+        next.catch(() => undefined);
+        await clock.breathe();
+      }
+      await this.keep(reply);
+    }
+  }
+
+  private async request(cursor: string): Promise<Reply> {
+    const { api, outbox } = this.context;
     const settled = outbox.answeredUpTo();
-    const request = { url: `/sync?since=${encodeURIComponent(cache.mark.cursor)}`, timeout: PAGE_TIMEOUT_MS };
+    const request = { url: `/sync?since=${encodeURIComponent(cursor)}`, timeout: PAGE_TIMEOUT_MS };
     const page = (await api.call(syncEnvelopeSchema, request)) as SyncPage;
     if (this.wasUnreachable) this.reconnected.emit();
     this.wasUnreachable = false;
+    return { page, settled };
+  }
 
-    if (page.epoch !== cache.mark.epoch || page.reset) {
-      await this.journal.audit();
-      if (cache.ahead) {
-        // The cursor cannot vouch for those records, and a restore may have undone them.
-        cache.distrust();
-        return true;
-      }
-    }
+  /** False when the pull must start again. */
+  private async continuesCache({ epoch, reset }: SyncPage): Promise<boolean> {
+    const { cache } = this.context;
+    if (epoch === cache.mark.epoch && !reset) return true;
+    await this.journal.audit();
+    if (!cache.ahead) return true;
+    // The cursor cannot vouch for those records, and a restore may have undone them.
+    cache.distrust();
+    return false;
+  }
+
+  private async keep({ page, settled }: Reply): Promise<void> {
+    const { cache, overlay, clock, report } = this.context;
     const fresh = this.newlyAssigned(page);
     cache.apply(
       page,
@@ -91,7 +121,6 @@ export class Puller {
     });
     if (fresh.length > 0) this.assigned.emit(fresh);
     await this.store();
-    return page.more;
   }
 
   private newlyAssigned({ tasks = [], user, reset }: SyncPage): Task[] {
