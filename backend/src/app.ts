@@ -27,12 +27,15 @@ const ROUTES = [
   webRoutes,
 ];
 
+/** A shorter reply leaves in one burst of packets, so compressing it only delays it. */
+const COMPRESS_FROM = '4kb';
+
 export function createApp(backend: Backend): Express {
   return express()
     .disable('x-powered-by')
     .disable('etag')
     .set('trust proxy', backend.settings.trustProxy ?? false)
-    .use(apiHeaders(backend), compression())
+    .use(apiHeaders(backend), compression({ threshold: COMPRESS_FROM }))
     .use(syncRoutes(backend))
     .use(pageHeaders(backend))
     .use(ROUTES.map((routes) => routes(backend)))

@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { PAGE } from '../../backend/src/services/sync';
+import { feature, fileOf, sendFile } from '../support/geojson';
 import { addPointLayer } from '../support/syncedDevice';
 import { testWorld } from '../support/testWorld';
 
@@ -82,6 +85,18 @@ test('pages are compressed, bring tasks first, and miss nothing that changes bet
   const pages = [first, second, await world.worker.pull(second.cursor)];
   const held = new Map(pages.flatMap((page) => page.objects ?? []).map((object) => [object.id, object]));
   expect([held.size, held.get(edited.id)]).toEqual([objects.length, edited]);
+});
+
+test('large records are cut into pages by their bytes, and each comes once', async () => {
+  const features = Array.from({ length: 250 }, (_, number) => feature({ number, note: 'x'.repeat(10_000) }));
+  await sendFile(world.admin, { id: randomUUID() }, fileOf(features), { name: 'Notes' });
+  const numbers = [];
+  for (let page = { cursor: '', more: true }; page.more;) {
+    page = (await world.worker.http.get('/sync', { params: { since: page.cursor } })).data;
+    expect(JSON.stringify(page.objects).length).toBeLessThan(PAGE.bytes);
+    numbers.push(...page.objects.map(({ attributes }) => attributes.number));
+  }
+  expect(numbers.sort((a, b) => a - b)).toEqual([...features.keys()]);
 });
 
 test('a client that pulls while others write skips no change', async () => {

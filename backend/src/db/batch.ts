@@ -1,18 +1,30 @@
-import type { RecordTable } from './schema';
-
-export type RowSize = Pick<RecordTable, 'seq' | 'bytes'>;
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from './schema';
 
 export interface Budget {
   rows: number;
   bytes: number;
 }
 
+interface Extent {
+  count: number;
+  last: number | null;
+  bytes: number;
+}
+
 /**
- * How far to read, given the sizes of the next `budget.rows` rows; the last may overshoot the bytes.
- * Sizes are read first so that large polygons are not loaded only to be cut.
+ * How far the records that meet `condition` can be read within the budget; one always fits.
+ * They are measured first so that large polygons are not loaded only to be cut.
  */
-export function fitting(sizes: RowSize[], budget: Budget) {
-  let [taken, bytes] = [0, 0];
-  while (taken < sizes.length && bytes < budget.bytes) bytes += sizes[taken++]!.bytes;
-  return { lastSeq: sizes[taken - 1]?.seq, bytes, drained: taken === sizes.length && taken < budget.rows };
+export async function measureBatch(db: Db, condition: RawBuilder<unknown>, budget: Budget) {
+  for (let limit = budget.rows; ;) {
+    const { rows } = await sql<Extent>`
+      select count(*) as count, max(seq) as last, coalesce(sum(bytes), 0) as bytes
+      from (select seq, bytes from records where ${condition} order by seq limit ${limit}) as batch`.execute(
+      db,
+    );
+    const { count, last, bytes } = rows[0]!;
+    if (bytes <= budget.bytes || count <= 1) return { lastSeq: last, bytes, drained: count < limit };
+    limit = count >> 1;
+  }
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { LANES } from '../../../domain';
-import { fitting, type Budget, type RowSize } from './batch';
+import { measureBatch, type Budget } from './batch';
 import type { Db, RecordTable } from './schema';
 
 /** Whose rows to read: every organization's, one's, or one worker's share of one. */
@@ -9,7 +9,7 @@ export interface FeedScope {
   workerId?: string;
 }
 
-export type FeedRow = Pick<RecordTable, 'kind' | 'id' | 'ended' | 'body'>;
+export type FeedRow = Pick<RecordTable, 'kind' | 'ended' | 'body'>;
 
 export interface LaneRequest extends Budget {
   lane: number;
@@ -36,13 +36,12 @@ function visibleIn(lane: number, { orgId, workerId }: FeedScope) {
 export async function readLane(db: Db, scope: FeedScope, request: LaneRequest): Promise<LaneResult> {
   const { lane, after, upTo } = request;
   const changesUpTo = (seq: number) =>
-    sql`from records where lane = ${lane} ${visibleIn(lane, scope)} and seq > ${after} and seq <= ${seq} order by seq`;
+    sql`lane = ${lane} ${visibleIn(lane, scope)} and seq > ${after} and seq <= ${seq}`;
 
-  const { rows: sizes } = await sql<RowSize>`
-    select seq, bytes ${changesUpTo(upTo)} limit ${request.rows}`.execute(db);
-  const { lastSeq, bytes, drained } = fitting(sizes, request);
-  if (lastSeq === undefined) return { rows: [], bytes, reached: upTo };
+  const { lastSeq, bytes, drained } = await measureBatch(db, changesUpTo(upTo), request);
+  if (lastSeq === null) return { rows: [], bytes, reached: upTo };
 
-  const { rows } = await sql<FeedRow>`select kind, id, ended, body ${changesUpTo(lastSeq)}`.execute(db);
+  const { rows } = await sql<FeedRow>`
+    select kind, ended, body from records where ${changesUpTo(lastSeq)} order by seq`.execute(db);
   return { rows, bytes, reached: drained ? upTo : lastSeq };
 }

@@ -1,5 +1,6 @@
+import { sql, type RawBuilder } from 'kysely';
 import { KINDS, LANES, type EntityOf, type Kind, type RecordOf, type Task } from '../../../domain';
-import { fitting } from './batch';
+import { measureBatch } from './batch';
 import type { Db, RecordTable } from './schema';
 
 /** A departure is a task as it stood when it left a worker's view. Its id is `departureId`. */
@@ -32,15 +33,17 @@ export interface Stored<K extends StoredKind> {
 
 const BATCH = { rows: 500, bytes: 500_000 };
 
-const selectKind = (db: Db, kind: StoredKind) =>
-  db.selectFrom('records').select(['org_id', 'meta', 'body']).where('kind', '=', kind);
-
-function revive<K extends StoredKind>(row: Pick<RecordTable, 'org_id' | 'meta' | 'body'>): Stored<K> {
-  return {
+async function selectWhere<K extends StoredKind>(
+  db: Db,
+  condition: RawBuilder<unknown>,
+): Promise<Stored<K>[]> {
+  const { rows } = await sql<Pick<RecordTable, 'org_id' | 'meta' | 'body'>>`
+    select org_id, meta, body from records where ${condition}`.execute(db);
+  return rows.map((row) => ({
     record: JSON.parse(row.body) as StoredOf[K],
     orgId: row.org_id,
     meta: JSON.parse(row.meta ?? '{}') as Meta,
-  };
+  }));
 }
 
 /** Any organization's record, deleted or not. The caller checks `orgId`. */
@@ -49,8 +52,7 @@ export async function findRecord<K extends StoredKind>(
   kind: K,
   id: string,
 ): Promise<Stored<K> | undefined> {
-  const row = await selectKind(db, kind).where('id', '=', id).executeTakeFirst();
-  return row && revive<K>(row);
+  return (await selectWhere<K>(db, sql`kind = ${kind} and id = ${id}`))[0];
 }
 
 export async function findRecords<K extends StoredKind>(
@@ -59,7 +61,7 @@ export async function findRecords<K extends StoredKind>(
   ids: string[],
 ): Promise<Stored<K>[]> {
   if (ids.length === 0) return [];
-  return (await selectKind(db, kind).where('id', 'in', ids).execute()).map(revive<K>);
+  return selectWhere<K>(db, sql`kind = ${kind} and id in (${sql.join(ids)})`);
 }
 
 export type ScanFilter = ({ orgId: string } | { parentId: string }) & {
@@ -77,22 +79,18 @@ export async function* scanRecords<K extends Kind>(
   kind: K,
   filter: ScanFilter,
 ): AsyncGenerator<Stored<K>[]> {
-  let query = selectKind(db, kind).orderBy('seq');
-  query =
-    'orgId' in filter
-      ? query.where('org_id', '=', filter.orgId).where('lane', '=', laneOf(kind))
-      : query.where('parent_id', '=', filter.parentId);
-  if (!filter.includeEnded) query = query.where('ended', '=', 0);
-  if (filter.mentioning) query = query.where('body', 'like', `%${filter.mentioning}%`);
+  const matching = sql`kind = ${kind}
+    and ${'orgId' in filter ? sql`org_id = ${filter.orgId} and lane = ${laneOf(kind)}` : sql`parent_id = ${filter.parentId}`}
+    ${filter.includeEnded ? sql`` : sql`and ended = 0`}
+    ${filter.mentioning ? sql`and body like ${`%${filter.mentioning}%`}` : sql``}`;
 
   for (let after = 0; ;) {
-    const rest = query.where('seq', '>', after);
+    const rest = sql`${matching} and seq > ${after}`;
     // SQLite ranges over one upper bound only, so the two reads each get their own.
-    const bounded = filter.beforeSeq ? rest.where('seq', '<', filter.beforeSeq) : rest;
-    const sizes = await bounded.clearSelect().select(['seq', 'bytes']).limit(BATCH.rows).execute();
-    const { lastSeq, drained } = fitting(sizes, BATCH);
-    if (lastSeq === undefined) return;
-    yield (await rest.where('seq', '<=', lastSeq).execute()).map(revive<K>);
+    const bounded = filter.beforeSeq ? sql`${rest} and seq < ${filter.beforeSeq}` : rest;
+    const { lastSeq, drained } = await measureBatch(db, bounded, BATCH);
+    if (lastSeq === null) return;
+    yield await selectWhere<K>(db, sql`${rest} and seq <= ${lastSeq} order by seq`);
     if (drained) return;
     after = lastSeq;
   }

@@ -13,7 +13,7 @@ export interface Placement {
   id?: string;
 }
 
-const ROWS_PER_INSERT = 500;
+const ROWS_PER_INSERT = 100;
 const REPLACE_ROW = Object.fromEntries(
   ['seq', 'audience', 'ended', 'bytes', 'meta', 'body'].map((name) => [name, sql.raw(`excluded.${name}`)]),
 );

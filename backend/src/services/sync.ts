@@ -6,7 +6,7 @@ import type { Backend } from './backend';
 import { LANE_COUNT, formatCursor, readCursor } from './cursor';
 import type { Caller } from './tokens';
 
-export const PAGE = { rows: 5_000, bytes: 1_500_000 };
+export const PAGE = { rows: 2_000, bytes: 1_000_000 };
 const SYNC_TIME_PRECISION_MS = 60_000;
 
 function scopeOf(user: User): FeedScope {
@@ -14,21 +14,25 @@ function scopeOf(user: User): FeedScope {
   return canDispatch(user) ? { orgId: user.orgId } : { orgId: user.orgId, workerId: user.id };
 }
 
-function nameOnly(body: string): string {
+const idOf = ({ body }: FeedRow) => (JSON.parse(body) as { id: string }).id;
+
+/** Of a worker's colleague, and of a deleted user, only the name goes out. */
+function userFor(body: string, workerId: string | undefined): string {
   const { id, orgId, name, version, deleted } = JSON.parse(body) as User;
-  return JSON.stringify({ id, orgId, name, version, deleted });
+  return deleted || (workerId && id !== workerId)
+    ? JSON.stringify({ id, orgId, name, version, deleted })
+    : body;
 }
 
 /** The list of the reply that a row belongs in, and its JSON there. */
 function entryFor(row: FeedRow, { workerId }: FeedScope): [list: string, json: string] | null {
   if (row.kind === 'departure') {
-    return workerId ? ['removed', JSON.stringify({ kind: 'task', id: row.id.split('/')[0] })] : null;
+    return workerId ? ['removed', JSON.stringify({ kind: 'task', id: idOf(row) })] : null;
   }
   const kind = row.kind as Kind;
-  const hidden = kind === 'user' && (row.ended || (workerId && row.id !== workerId));
-  const body = hidden ? nameOnly(row.body) : row.body;
+  const body = kind === 'user' ? userFor(row.body, workerId) : row.body;
   return row.ended && laneOf(kind) === LANES.setup
-    ? ['removed', `{"kind":"${kind}","id":"${row.id}","record":${body}}`]
+    ? ['removed', `{"kind":"${kind}","id":"${idOf(row)}","record":${body}}`]
     : [KINDS[kind].list, body];
 }
 
@@ -64,7 +68,7 @@ export async function pullPage(backend: Backend, caller: Caller, since: string):
     seqs[lane] = reached;
     budget.rows -= rows.length;
     budget.bytes -= bytes;
-    if (budget.rows <= 0 || budget.bytes <= 0) break;
+    if (reached < head.seq || budget.rows <= 0 || budget.bytes <= 0) break;
   }
 
   const now = new Date();
