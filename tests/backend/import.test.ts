@@ -54,12 +54,14 @@ describe('reading a file', () => {
 
   test('field case 20: features without geometry are reported, and the rest load', async () => {
     const none = feature({}, null);
-    const file = fileOf([none, feature({}), none, feature({}, LINE), none, 7, feature({}, pointAt(1, 2))]);
+    const [plain, quoted] = [pointAt(1, 2), pointAt('1', '2')].map((point) => feature({}, point));
+    const file = fileOf([none, feature({}), none, feature({}, LINE), none, 7, plain, quoted]);
     expect(await send(await addLayer(), file)).toMatchObject({
       loaded: 2,
       skipped: [
         { reason: 'No geometry.', count: 3, features: [1, 3, 5] },
-        { reason: 'Not a GeoJSON feature.', features: [6] },
+        { reason: 'Its "type" is not "Feature".', features: [6] },
+        { reason: 'A coordinate is missing, or is not a plain number.', features: [8] },
         { reason: 'A line, in a point layer.', features: [4] },
       ],
     });

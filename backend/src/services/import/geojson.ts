@@ -56,12 +56,18 @@ function readGeometry(raw: unknown): Geometry | string {
   const { data, error } = geometrySchema.safeParse({ ...raw, coordinates: snapToEdges(raw.coordinates) });
   if (data) return data;
   const outside = error.issues.some((issue) => 'origin' in issue && issue.origin === 'number');
-  return outside ? OUT_OF_RANGE : 'The geometry is empty or malformed.';
+  if (outside) return OUT_OF_RANGE;
+  const notNumber = error.issues.some(
+    (issue) => issue.code === 'invalid_type' && issue.expected === 'number',
+  );
+  return notNumber
+    ? 'A coordinate is missing, or is not a plain number.'
+    : 'The geometry is empty or malformed.';
 }
 
 /** The feature, or why it is skipped. */
 function readFeature(raw: unknown, place: number): Feature | string {
-  if (!isObject(raw) || raw.type !== 'Feature') return 'Not a GeoJSON feature.';
+  if (!isObject(raw) || raw.type !== 'Feature') return 'Its "type" is not "Feature".';
   const geometry = readGeometry(raw.geometry);
   if (typeof geometry === 'string') return geometry;
   // PHP writes an empty object as a list.
