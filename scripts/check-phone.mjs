@@ -32,6 +32,10 @@ for (const name of [
 ]) {
   assert(permissions.includes(`android.permission.${name}`), `Android lacks ${name}`);
 }
+assert(
+  !permissions.includes('android.permission.SYSTEM_ALERT_WINDOW'),
+  'Android asks to draw over other apps',
+);
 assert.equal(application.$['android:allowBackup'], 'false', 'Android backups must be off');
 
 const filters = application.activity.flatMap((activity) => activity['intent-filter'] ?? []);
