@@ -184,3 +184,18 @@ test('an organization that holds a layer says why it cannot be deleted', async (
   await press('Delete organization');
   await screen.findByText(/cannot be deleted: it has a layer/);
 });
+
+test('before the first sync, reports and lists wait instead of saying that there is nothing', async () => {
+  let answer;
+  world.server.fail('held', { path: '/sync', until: new Promise((resolve) => (answer = resolve)) });
+  await launchAs(world.admin);
+  await openTab('Reports');
+  await screen.findByText('Loading…');
+  expect(screen.queryByText('No tasks in this range.')).toBeNull();
+  await openTab('Settings');
+  await press(/Directories/);
+  await screen.findByText('Loading…');
+  expect(screen.queryByText('No directories yet.')).toBeNull();
+  answer();
+  await screen.findByText('No directories yet.');
+});

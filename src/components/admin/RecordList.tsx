@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { KINDS, type RecordOf } from '../../../domain';
-import { useList, useSyncStatus } from '../../hooks/workspace';
+import { useArriving, useList } from '../../hooks/workspace';
 import { colors, space } from '../../theme';
 import { compareNames, matcherFor, searchKey } from '../../utils/text';
 import { EmptyState, Icon, Loading, Page } from '../ui';
@@ -26,7 +26,7 @@ interface Props<E extends Managed> {
 export function RecordList<E extends Managed>(props: Props<E>) {
   const { entity, describe, leading, badge } = props;
   const navigation = useNavigation();
-  const loading = useSyncStatus((status) => status.loaded === 'nothing');
+  const loading = useArriving();
   const [query, setQuery] = useState('');
   const { form, icon, title, purpose } = SECTIONS[entity as Managed];
   const matches = matcherFor(query);

@@ -6,7 +6,7 @@ import { Missing } from '../../components/admin/Missing';
 import { ObjectTable } from '../../components/admin/ObjectTable';
 import { SearchAndAdd } from '../../components/admin/SearchAndAdd';
 import { Button, EmptyState, Loading, Page, Text } from '../../components/ui';
-import { useChildren, useRecord, useRecords, useSyncStatus } from '../../hooks/workspace';
+import { useArriving, useChildren, useRecord, useRecords } from '../../hooks/workspace';
 import { useParams } from '../../navigation/params';
 import { columnsOf, rowFinder } from '../../services/tableRows';
 import { valueText } from '../../services/valueText';
@@ -20,7 +20,7 @@ function Rows({ table, layer }: { table: DataTable; layer: Layer }) {
   const objects = useChildren('object', layer.id);
   const records = useRecords((all) => all);
   const directories = useRecords((all) => all.all('directory'));
-  const loading = useSyncStatus((status) => status.loaded !== 'all');
+  const loading = useArriving();
   const [query, setQuery] = useState('');
   const typed = useDeferredValue(query);
 

@@ -19,7 +19,7 @@ import {
   useWideLayout,
 } from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
-import { useList, useMe, useSyncStatus } from '../../hooks/workspace';
+import { useArriving, useList, useMe, useSyncStatus } from '../../hooks/workspace';
 import { sizes } from '../../theme';
 import {
   endOfDay,
@@ -41,7 +41,7 @@ export function ReportsTab() {
   const me = useMe();
   const tasks = useList('task');
   const syncedAt = useSyncStatus((status) => status.syncedAt);
-  const loading = useSyncStatus((status) => status.loaded === 'nothing');
+  const loading = useArriving();
   const now = useNow();
   const wide = useWideLayout();
   // A preset is kept as a number of days, so that it moves on at midnight.
@@ -87,7 +87,7 @@ export function ReportsTab() {
         <Text tone="muted">{`${canDispatch(me) ? 'All workers' : 'Your tasks'} · ${synced}`}</Text>
       </View>
       {loading && <Loading />}
-      {report.tasks > 0 && (
+      {!loading && report.tasks > 0 && (
         <>
           <Metrics {...report} />
           <Columns first={<StatusChart {...report} />} second={<TimeChart {...report} />} />
