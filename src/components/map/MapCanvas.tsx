@@ -11,12 +11,11 @@ import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBaseStyle } from '../../hooks/useBaseStyle';
 import { hitsAt, placeOfTap } from '../../services/map/hits';
-import { FIT_PADDING, WORLD, type MapSource, type Viewpoint } from '../../services/map/scene';
+import { WORLD, paddingOf, type MapSource, type Viewpoint } from '../../services/map/scene';
 import { BaseMapNotes } from './BaseMapNotes';
 import { CEILING, ceilingOf, styleLayersOf, tappableLayerIds, type MapCanvasProps } from './drawing';
 
-const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
-const stopOf = (view: Viewpoint) => ({ ...view, padding: 'bounds' in view ? FIT_PADDING : NO_PADDING });
+const stopOf = (view: Viewpoint) => ({ ...view, padding: paddingOf(view) });
 
 /** Drawn again only when one of the source's own values changes: the library serializes `data` each time. */
 const Source = memo(function Source(source: MapSource) {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Bbox } from '../../../domain';
 import { useBaseStyle } from '../../hooks/useBaseStyle';
 import { hitsAt, placeOfTap } from '../../services/map/hits';
-import { FIT_PADDING, WORLD, type MapSource } from '../../services/map/scene';
+import { WORLD, paddingOf, type MapSource } from '../../services/map/scene';
 import { throughStoredTiles } from '../../services/offline/tileProtocol';
 import { colors } from '../../theme';
 import { EmptyState } from '../ui';
@@ -93,7 +93,8 @@ export function MapCanvas(props: MapCanvasProps) {
 
   useEffect(() => {
     if (!view) return;
-    if ('bounds' in view) mapRef.current?.fitBounds(view.bounds, { padding: FIT_PADDING, animate: false });
+    if ('bounds' in view)
+      mapRef.current?.fitBounds(view.bounds, { padding: paddingOf(view), animate: false });
     else mapRef.current?.jumpTo(view);
   }, [view]);
 

@@ -53,7 +53,9 @@ export function EntryCard({ upload }: { upload: Upload }) {
     <Card stripe={color} style={styles.card} contentStyle={styles.content}>
       <View style={styles.row}>
         <View style={styles.words}>
-          <Text variant="heading">{entry.subject}</Text>
+          <Text variant="heading" numberOfLines={3}>
+            {entry.subject}
+          </Text>
           <Text variant="caption" tone="muted">
             {`${uploadKind(upload)} · ${formatDateTime(entry.item.createdAt)}`}
           </Text>

@@ -32,10 +32,18 @@ export interface MapSource {
   kind?: Hit['kind'];
 }
 
-export type Viewpoint = { center: [number, number]; zoom: number } | { bounds: Bbox };
+export type Viewpoint = { center: [number, number]; zoom: number } | { bounds: Bbox; margin?: number };
 
 export const WORLD = { center: [0, 20], zoom: 1 } satisfies Viewpoint;
-export const FIT_PADDING = { top: 80, right: 78, bottom: 80, left: 78 };
+
+/** Clears the controls that float over a map. */
+const FIT_MARGIN = 80;
+
+export function paddingOf(view: Viewpoint) {
+  const margin = 'bounds' in view ? (view.margin ?? FIT_MARGIN) : 0;
+  return { top: margin, right: margin, bottom: margin, left: margin };
+}
+
 /** In degrees: about 200 m. Fitting less than this would zoom past all context. */
 const SMALLEST_SPAN = 0.002;
 
