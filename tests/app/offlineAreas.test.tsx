@@ -5,7 +5,7 @@ import { Paths } from 'expo-file-system';
 import { wipeOfflineAreas } from '../../src/services/offline';
 import { fetchBaseMap } from '../../src/services/offline/baseMap';
 import { SITE } from '../support/crew';
-import { tapMap } from '../support/native/map';
+import { drawn, mapRig, tapMap } from '../support/native/map';
 import { OfflineManager, nativeModule, nativePacks } from '../support/native/offlinePacks';
 import { kill, launch, launchAs, openTab, phoneWorld, press, setAirplaneMode } from '../support/native/phone';
 import { startTileServer } from '../support/tileServer';
@@ -265,4 +265,20 @@ test('an area that was erased from storage meanwhile, as by another tab, does no
   advance(100, 5);
   await screen.findByText('No offline areas yet.');
   expect([await areaKeys(), nativePacks.size]).toEqual([[], 0]);
+});
+
+test('"Show on map" fits the area closely, over its layers', async () => {
+  const layer = await addLayer('Hydrants', [SITE]);
+  await launchAndDownload();
+  await waitFor(() => expect(drawn(layer.id)).toHaveLength(1));
+  mapRig.stops = [];
+  await press('Show on map: Area 1');
+  const bounds = [SITE.lng - 0.01, SITE.lat - 0.01, SITE.lng + 0.01, SITE.lat + 0.01];
+  await waitFor(() =>
+    expect(mapRig.stops.at(-1)).toEqual({
+      bounds: bounds.map((degrees) => expect.closeTo(degrees, 6)),
+      padding: { top: 16, right: 16, bottom: 16, left: 16 },
+      duration: 0,
+    }),
+  );
 });

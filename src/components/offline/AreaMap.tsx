@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { isActive, type OfflineArea } from '../../../domain';
 import { useLayerSources, useMapLayers } from '../../hooks/useLayerObjects';
 import { useList } from '../../hooks/workspace';
-import { markSource, taskSource, type Viewpoint } from '../../services/map/scene';
+import { evenPadding, markSource, taskSource, type Viewpoint } from '../../services/map/scene';
 import { outlinesOf } from '../../services/offline/rectangle';
 import { colors, space } from '../../theme';
 import { MapCanvas } from '../map/MapCanvas';
@@ -18,7 +18,7 @@ const ignoreTap = () => undefined;
 export function AreaMap({ area: { bbox }, asked }: Props) {
   const tasks = useList('task');
   const layerSources = useLayerSources(useMapLayers());
-  const view = useMemo(() => ({ bounds: bbox, ...asked, margin: space.md }), [asked, bbox]);
+  const view = useMemo(() => ({ bounds: bbox, ...asked, padding: evenPadding(space.md) }), [asked, bbox]);
   const sources = useMemo(
     () => [
       ...layerSources,

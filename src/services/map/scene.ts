@@ -32,17 +32,19 @@ export interface MapSource {
   kind?: Hit['kind'];
 }
 
-export type Viewpoint = { center: [number, number]; zoom: number } | { bounds: Bbox; margin?: number };
+type Padding = Record<'top' | 'right' | 'bottom' | 'left', number>;
+
+export const evenPadding = (size: number): Padding => ({ top: size, right: size, bottom: size, left: size });
+
+export type Viewpoint = { center: [number, number]; zoom: number } | { bounds: Bbox; padding?: Padding };
 
 export const WORLD = { center: [0, 20], zoom: 1 } satisfies Viewpoint;
 
 /** Clears the controls that float over a map. */
-const FIT_MARGIN = 80;
+const FIT_PADDING = evenPadding(80);
 
-export function paddingOf(view: Viewpoint) {
-  const margin = 'bounds' in view ? (view.margin ?? FIT_MARGIN) : 0;
-  return { top: margin, right: margin, bottom: margin, left: margin };
-}
+export const paddingOf = (view: Viewpoint): Padding =>
+  'bounds' in view ? (view.padding ?? FIT_PADDING) : evenPadding(0);
 
 /** In degrees: about 200 m. Fitting less than this would zoom past all context. */
 const SMALLEST_SPAN = 0.002;
